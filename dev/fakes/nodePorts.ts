@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Ports } from "../../src/ports/Ports";
+import { INITIAL_TIME_MS } from "../drives/buildDrive";
 import { createFakeAppLifecycle, type FakeAppLifecycle } from "./fakeAppLifecycle";
 import { createFakeClock, type FakeClock } from "./fakeClock";
 import { createFakeFileExchange, type FakeFileExchange } from "./fakeFileExchange";
@@ -10,8 +11,6 @@ import { createFaultySqlDriver, NO_SQL_FAULTS, type SqlFaults } from "./faultySq
 import { IRISH_LOCALE } from "./locales";
 import { createMemoryFileCache, type MemoryFileCache } from "./memoryFileCache";
 import { createNodeSqlDriver } from "./nodeSqlDriver";
-
-export const INITIAL_TIME_MS = Date.UTC(2026, 5, 21, 8, 0, 0);
 
 export interface NodePorts extends Ports {
   appLifecycle: FakeAppLifecycle;
