@@ -26,8 +26,9 @@ export const MIGRATIONS: readonly string[] = [
   -- Every open ride has the same key here, so a second one violates the constraint.
   CREATE UNIQUE INDEX singleOpenRide ON rides (status <> 'finished') WHERE status <> 'finished';
 
+  -- The reference is deferred because an import writes the points first and derives the ride from them.
   CREATE TABLE trackPoints (
-    rideId TEXT NOT NULL REFERENCES rides (id),
+    rideId TEXT NOT NULL REFERENCES rides (id) DEFERRABLE INITIALLY DEFERRED,
     seq INTEGER NOT NULL,
     t INTEGER NOT NULL,
     lat REAL NOT NULL,
@@ -39,16 +40,17 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (rideId, seq)
   ) WITHOUT ROWID;
 
+  -- The key includes rideId, so that a stop from a backup cannot replace a stop of another ride.
   CREATE TABLE stops (
-    id TEXT NOT NULL PRIMARY KEY,
+    id TEXT NOT NULL,
     rideId TEXT NOT NULL REFERENCES rides (id),
     startT INTEGER NOT NULL,
     endT INTEGER,
     lat REAL,
     lon REAL,
-    auto INTEGER NOT NULL
-  );
-  CREATE INDEX stopsByRide ON stops (rideId, startT);
+    auto INTEGER NOT NULL,
+    PRIMARY KEY (rideId, id)
+  ) WITHOUT ROWID;
 
   -- thumbnailRoute comes first, so that reading it skips the overflow pages of mapRoute.
   CREATE TABLE routes (

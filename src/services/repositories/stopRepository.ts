@@ -18,3 +18,7 @@ export async function listStops(sql: SqlSession, rideId: string): Promise<Stop[]
   const rows = await sql.getAll<StopRow>("SELECT * FROM stops WHERE rideId = ? ORDER BY startT", [rideId]);
   return rows.map((row) => ({ ...row, auto: row.auto === 1 }));
 }
+
+export function deleteStops(sql: SqlSession, rideId: string): Promise<void> {
+  return sql.run("DELETE FROM stops WHERE rideId = ?", [rideId]);
+}

@@ -1,4 +1,5 @@
 import type { TrackPoint } from "../../core/ride";
+import type { SeqRange } from "../../core/track/segmentList";
 import type { SqlSession, SqlValue } from "../../ports/SqlDriver";
 
 /** Bounds both memory and the length of one JavaScript task. */
@@ -28,6 +29,18 @@ export async function saveTrackPoints(
   }
 }
 
+/** Saves each page, then yields it, so that a caller can derive figures in the same pass. */
+export async function* saveTrackPointPages(
+  sql: SqlSession,
+  rideId: string,
+  pages: AsyncIterable<TrackPoint[]> | Iterable<TrackPoint[]>,
+): AsyncGenerator<TrackPoint[]> {
+  for await (const page of pages) {
+    await saveTrackPoints(sql, rideId, page);
+    yield page;
+  }
+}
+
 /** Yields the ride's points in seq order, in pages that are never empty. */
 export async function* readTrackPointPages(sql: SqlSession, rideId: string): AsyncGenerator<TrackPoint[]> {
   let lastSeq = -1;
@@ -49,4 +62,24 @@ export async function findLastTrackPoint(sql: SqlSession, rideId: string): Promi
     [rideId],
   );
   return point ?? null;
+}
+
+/** Makes the ranges the ride's segments, in the given order, and deletes every other point. Call it in a transaction. */
+export async function rearrangeTrackPoints(
+  sql: SqlSession,
+  rideId: string,
+  ranges: readonly SeqRange[],
+): Promise<void> {
+  // The kept points pass through negative seq values, where they collide with no other point.
+  const keptPointCount = ranges.reduce((sum, range) => sum + range.lastSeq - range.firstSeq + 1, 0);
+  let temporarySeq = -keptPointCount;
+  for (const [segment, { firstSeq, lastSeq }] of ranges.entries()) {
+    await sql.run(
+      "UPDATE trackPoints SET seq = seq + ?, segment = ? WHERE rideId = ? AND seq BETWEEN ? AND ?",
+      [temporarySeq - firstSeq, segment, rideId, firstSeq, lastSeq],
+    );
+    temporarySeq += lastSeq - firstSeq + 1;
+  }
+  await sql.run("DELETE FROM trackPoints WHERE rideId = ? AND seq >= 0", [rideId]);
+  await sql.run("UPDATE trackPoints SET seq = seq + ? WHERE rideId = ?", [keptPointCount, rideId]);
 }
