@@ -3,7 +3,7 @@ import { createGpxFileName } from "../../features/gpx/core/gpxFileName";
 import { generateGpx } from "../../features/gpx/core/gpxWriter";
 import { getRideExportDirectory } from "../cachePaths";
 import type { ServiceContext } from "../serviceContext";
-import { getExistingRide, readPagesWithProgress } from "../track/rideAccess";
+import { getExistingRide, readPagesWithProgress } from "../track/trackOperation";
 
 /** Returns the file's FileCache path. A failure or a cancellation leaves no partial file. */
 export async function writeGpxFile(

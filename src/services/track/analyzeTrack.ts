@@ -13,6 +13,8 @@ export interface TrackAnalysis {
   figures: TrackTotals & Pick<Ride, "maxSpeedMps" | "gainM" | "lossM">;
   routes: RideRoutes;
   segments: SegmentExtent[];
+  firstPoint: TrackPoint | null;
+  lastPoint: TrackPoint | null;
 }
 
 /** Derives a ride's figures from its points. onSample receives the points that are about 1 s or more apart. */
@@ -23,19 +25,22 @@ export async function analyzeTrack(
   const totals = { ...EMPTY_TRACK_TOTALS };
   const segments: SegmentExtent[] = [];
   const topSpeed = createTopSpeedTracker();
-  let previousPoint: TrackPoint | null = null;
+  let firstPoint: TrackPoint | null = null;
+  let lastPoint: TrackPoint | null = null;
   let lastSampleT = -Infinity;
 
   const { gainM, lossM, routes } = await summarizeTrack(pages, (point) => {
-    addTrackPoint(totals, point, previousPoint);
+    addTrackPoint(totals, point, lastPoint);
     addPointToSegments(segments, point);
-    previousPoint = point;
+    firstPoint ??= point;
+    lastPoint = point;
     if (point.t - lastSampleT < MIN_SAMPLE_INTERVAL_MS) return;
     lastSampleT = point.t;
     topSpeed.addPoint(point);
     onSample?.(point);
   });
-  return { figures: { ...totals, maxSpeedMps: topSpeed.getMaxSpeedMps(), gainM, lossM }, routes, segments };
+  const figures = { ...totals, maxSpeedMps: topSpeed.getMaxSpeedMps(), gainM, lossM };
+  return { figures, routes, segments, firstPoint, lastPoint };
 }
 
 export function buildFinishedRide(

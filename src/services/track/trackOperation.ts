@@ -35,3 +35,28 @@ export async function* readPagesWithProgress(
   }
   throwIfCancelled(signal);
 }
+
+/** Runs a transaction that writes many points, then empties the WAL, which holds a copy of each changed page. */
+export async function runBulkTransaction<Result>(
+  context: ServiceContext,
+  task: (sql: SqlSession) => Promise<Result>,
+): Promise<Result> {
+  throwIfRideOpen(context);
+  try {
+    return await context.database.runTransaction(task);
+  } finally {
+    await context.database.truncateWal();
+  }
+}
+
+/** Maps the progress of one phase to its part, from startFraction to endFraction, of the whole operation. */
+export function scaleProgress(
+  { signal, onProgress }: OperationOptions,
+  startFraction: number,
+  endFraction: number,
+): OperationOptions {
+  return {
+    signal,
+    onProgress: (fraction) => onProgress?.(startFraction * (1 - fraction) + endFraction * fraction),
+  };
+}
