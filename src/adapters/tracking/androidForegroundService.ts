@@ -26,8 +26,7 @@ export function createAndroidForegroundService(): ForegroundService {
     async updateNotification(content) {
       if (currentContent === null) return;
       currentContent = content;
-      // Without the permission the notification is hidden, and every update would log a warning.
-      if ((await Location.getNotificationPermissions()).granted) await ensureSessionStarted(content);
+      await ensureSessionStarted(content);
     },
     stop() {
       currentContent = null;
