@@ -10,7 +10,7 @@ export function buildPlainSegments(route: Route, color: string): MapStroke[][] {
   return route.filter((segment) => segment.length > 1).map((positions) => [{ color, positions }]);
 }
 
-function getStopDurationMs({ startT, endT }: Stop): number {
+export function getStopDurationMs({ startT, endT }: Stop): number {
   return (endT ?? startT) - startT;
 }
 

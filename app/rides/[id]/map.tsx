@@ -1,0 +1,1 @@
+export { RideMapScreen as default } from "../../../src/features/rideDetail/components/RideMapScreen";
