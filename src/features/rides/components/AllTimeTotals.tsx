@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Figure } from "../../../components/Figure";
+import { describeMeasurement, formatCount } from "../../../core/quantityFormat";
+import { describeDuration } from "../../../core/timeFormat";
+import { useFormatter } from "../../../hooks/useFormatter";
+import type { RideTotals } from "../core/rideList";
+
+const SECONDS_PER_HOUR = 3600;
+/** From this many hours upward a fraction adds nothing. */
+const WHOLE_HOURS_THRESHOLD = 100;
+
+export function AllTimeTotals({ totals }: { totals: RideTotals }): ReactNode {
+  const { formatDistance, formatNumber } = useFormatter();
+  const distance = formatDistance(totals.distanceM);
+  const hours = totals.movingTimeS / SECONDS_PER_HOUR;
+  const spokenTotals = [
+    formatCount(totals.rideCount, "ride"),
+    describeMeasurement(distance),
+    describeDuration(totals.movingTimeS),
+  ];
+  return (
+    <View
+      accessible
+      role="summary"
+      aria-label={`All time: ${spokenTotals.join(", ")}`}
+      className="gap-1 border-b border-border pb-4 pt-1"
+    >
+      <AppText variant="overline" color="textSecondary">
+        All time
+      </AppText>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-4">
+        <Figure value={distance.value} unit={distance.unit} fontSizePt={36} />
+        <Figure
+          value={formatNumber(totals.rideCount)}
+          unit={totals.rideCount === 1 ? "ride" : "rides"}
+          fontSizePt={36}
+        />
+        <Figure value={formatNumber(hours, hours < WHOLE_HOURS_THRESHOLD ? 1 : 0)} unit="h" fontSizePt={36} />
+      </View>
+    </View>
+  );
+}
