@@ -1,4 +1,5 @@
 import type { Ports } from "../ports/Ports";
+import { createLocationStore, type LocationStore } from "../store/locationStore";
 import { createRecordingStore, type RecordingStore } from "../store/recordingStore";
 import { createSettingsStore, type SettingsStore } from "../store/settingsStore";
 import { createDatabase, type Database } from "./database/database";
@@ -7,6 +8,7 @@ import { createDatabase, type Database } from "./database/database";
 export interface ServiceContext extends Ports {
   database: Database;
   settingsStore: SettingsStore;
+  locationStore: LocationStore;
   recordingStore: RecordingStore;
 }
 
@@ -15,6 +17,7 @@ export function createServiceContext(ports: Ports): ServiceContext {
     ...ports,
     database: createDatabase(ports.sqlDriver),
     settingsStore: createSettingsStore(ports.locale.regionCode),
+    locationStore: createLocationStore(),
     recordingStore: createRecordingStore(),
   };
 }

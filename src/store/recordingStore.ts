@@ -1,17 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { OpenRideStatus, Ride } from "../core/ride";
-
-export type GpsQuality = "good" | "fair" | "poor" | "none";
-
-export interface ActiveRide {
-  id: string;
-  status: OpenRideStatus;
-  distanceM: number;
-  movingTimeS: number;
-  /** True from Start until the ride's first accepted fix. */
-  isWaitingForGps: boolean;
-  isPausedWhileMoving: boolean;
-}
+import type { Ride } from "../core/ride";
+import type { ActiveRide } from "../features/recording/core/activeRide";
+import type { GpsQuality } from "../features/recording/core/fixQuality";
 
 /** What the recorder publishes. Only the recorder writes to this store. */
 export interface RecordingState {
