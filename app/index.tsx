@@ -1,0 +1,1 @@
+export { SpeedometerScreen as default } from "../src/features/speedometer/components/SpeedometerScreen";
