@@ -16,5 +16,11 @@ function findChromium(): string {
 
 export const chromiumLaunchOptions: LaunchOptions = {
   executablePath: findChromium(),
-  args: ["--disable-background-networking", "--disable-component-update", "--disable-sync", "--disable-quic"],
+  args: [
+    "--disable-background-networking",
+    "--disable-component-update",
+    "--disable-sync",
+    "--disable-quic",
+    "--disable-lcd-text",
+  ],
 };
