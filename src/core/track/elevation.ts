@@ -40,7 +40,7 @@ export function createElevationAccumulator(): ElevationAccumulator {
         countedAltM = null;
         lastChangeM = 0;
       }
-      smoother.addSample({ t: point.t, altM: point.altM });
+      smoother.addAltitude(point.altM, point.t);
     },
     finish() {
       smoother.flush();

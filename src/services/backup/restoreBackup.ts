@@ -1,4 +1,5 @@
 import type { OperationOptions } from "../../core/operation";
+import { createRouteBuilder } from "../../core/track/routeBuilder";
 import { openBackup, type BackupRide } from "../../features/backup/core/backupReader";
 import type { InputFile } from "../../ports/FileExchange";
 import type { SqlSession } from "../../ports/SqlDriver";
@@ -7,9 +8,8 @@ import { findRide, saveRide } from "../repositories/rideRepository";
 import { saveRoutes } from "../repositories/routeRepository";
 import { saveSettings } from "../repositories/settingsRepository";
 import { saveStops } from "../repositories/stopRepository";
-import { saveTrackPointPages } from "../repositories/trackPointRepository";
+import { saveTrackPoints } from "../repositories/trackPointRepository";
 import type { ServiceContext } from "../serviceContext";
-import { summarizeTrack } from "../track/summarizeTrack";
 import { runBulkTransaction } from "../track/trackOperation";
 
 export interface RestoreResult {
@@ -49,6 +49,10 @@ export async function restoreBackup(
 async function saveBackupRide(sql: SqlSession, { ride, stops, pages }: BackupRide): Promise<void> {
   await saveRide(sql, ride);
   await saveStops(sql, stops);
-  const { routes } = await summarizeTrack(saveTrackPointPages(sql, ride.id, pages));
-  await saveRoutes(sql, ride.id, routes);
+  const routeBuilder = createRouteBuilder();
+  for await (const page of pages) {
+    await saveTrackPoints(sql, ride.id, page);
+    page.forEach(routeBuilder.addPoint);
+  }
+  await saveRoutes(sql, ride.id, routeBuilder.finish());
 }

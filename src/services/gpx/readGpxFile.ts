@@ -8,7 +8,7 @@ import type { InputFile } from "../../ports/FileExchange";
 const MAX_GPX_MEGABYTES = 100;
 const BYTES_PER_MEGABYTE = 1_000_000;
 /** Bounds both memory and the length of one JavaScript task. */
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 32 * 1024;
 
 /** Passes the file's timed track points to onPage in file order, and waits for each call. */
 export async function readGpxFile(
@@ -16,6 +16,7 @@ export async function readGpxFile(
   onPage: (points: TrackPoint[]) => Promise<void>,
   { signal, onProgress }: OperationOptions = {},
 ): Promise<GpxSummary> {
+  if (file.sizeBytes === 0) throw new UserFacingError("This file is empty. Export or download it again.");
   if (file.sizeBytes > MAX_GPX_MEGABYTES * BYTES_PER_MEGABYTE) {
     throw new UserFacingError(
       `This file is too large. Tarmark imports GPX files up to ${MAX_GPX_MEGABYTES} MB.`,

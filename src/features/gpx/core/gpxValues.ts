@@ -1,15 +1,11 @@
 import { MAX_RIDE_NAME_LENGTH } from "../../../core/ride";
+import { normalizeRideName } from "../../rides/core/rideName";
 
 const DATE_TIME_PATTERN =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d)?)(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
-/** The lengths of "2026-06-21T08:00:00Z" and "2026-06-21T08:00:00.000Z", which need no rewriting. */
-const STANDARD_TIME_LENGTHS = [20, 24];
 
 /** Epoch milliseconds, or NaN. A time without an offset is UTC, as GPX specifies. */
 export function parseGpxTime(text: string): number {
-  if (text[10] === "T" && text.endsWith("Z") && STANDARD_TIME_LENGTHS.includes(text.length)) {
-    return Date.parse(text);
-  }
   const match = DATE_TIME_PATTERN.exec(text);
   if (!match) return NaN;
   // Engines agree only on ECMAScript's own format, which has three fraction digits and a full offset.
@@ -25,7 +21,7 @@ export function parseGpxNumber(text: string | undefined): number {
 
 /** One line of at most MAX_RIDE_NAME_LENGTH code points, or null for a blank name. */
 export function normalizeGpxName(text: string): string | null {
-  const singleLine = text.replace(/[\p{Cc} ]+/gu, " ").trim();
+  const singleLine = normalizeRideName(text);
   // A code point takes at most two UTF-16 units, so the rest of a very long name need not be split.
   const codePoints = [...singleLine.slice(0, 2 * MAX_RIDE_NAME_LENGTH)];
   return codePoints.slice(0, MAX_RIDE_NAME_LENGTH).join("").trimEnd() || null;
