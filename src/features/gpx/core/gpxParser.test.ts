@@ -78,6 +78,7 @@ test.each([
   ["<extensions><x:TrackPointExtension><x:speed>12.5</x:speed></x:TrackPointExtension></extensions>", 12.5],
   ["<extensions><x:speed>45</x:speed></extensions>", null],
   ["<speed>-1</speed>", null],
+  ["<speed>0</speed>", null],
 ])("reads %s as speedMps %s", (xml, expectedSpeedMps) => {
   expect(parsePoint(xml)?.speedMps).toBe(expectedSpeedMps);
 });

@@ -8,8 +8,12 @@ import { MAX_BACKWARD_STEP_MS } from "./segmentOrder";
 
 /** Devices write values such as 1e25 for an unknown altitude. */
 const MAX_ALTITUDE_M = 100_000;
+/** Android reports an unknown speed as 0, and loggers write that down. The positions then give the speed. */
+const MIN_SPEED_MPS = Number.MIN_VALUE;
 const MAX_QUOTED_VALUE_LENGTH = 40;
 const NOT_GPX_MESSAGE = "This isn't a GPX file. Choose a file whose name ends in .gpx.";
+const REVERSED_TRACK_MESSAGE =
+  "The times in this file run backwards, as in a reversed track. Export it again in the direction that you rode.";
 
 export interface GpxSummary {
   name: string | null;
@@ -41,6 +45,8 @@ export function createGpxParser(): GpxParser {
   let point = createUntimedPoint(NaN, NaN);
   let pointCount = 0;
   let skippedPointCount = 0;
+  let backwardStepCount = 0;
+  let previousT = 0;
   let segment = -1;
   /** The latest time in the current segment, or null before its first timed point. */
   let segmentEndT: number | null = null;
@@ -71,7 +77,7 @@ export function createGpxParser(): GpxParser {
     if (element === "point") addPoint();
     else if (element === "time") point.t = readTime();
     else if (element === "elevation") point.altM = readNumber("an altitude", -MAX_ALTITUDE_M, MAX_ALTITUDE_M);
-    else if (element === "speed") point.speedMps = readNumber("a speed", 0, Number.MAX_VALUE);
+    else if (element === "speed") point.speedMps = readNumber("a speed", MIN_SPEED_MPS, Number.MAX_VALUE);
     else if (element === "fileName") fileName = normalizeGpxName(elementText);
     else if (element === "trackName") currentTrackName = normalizeGpxName(elementText);
     element = ancestors.pop() ?? "document";
@@ -101,6 +107,8 @@ export function createGpxParser(): GpxParser {
       skippedPointCount += 1;
       return;
     }
+    if (segmentEndT !== null && point.t < previousT) backwardStepCount += 1;
+    previousT = point.t;
     if (segmentEndT === null || point.t < segmentEndT - MAX_BACKWARD_STEP_MS) {
       segment += 1;
       segmentEndT = point.t;
@@ -134,6 +142,7 @@ export function createGpxParser(): GpxParser {
     finish() {
       xmlParser.close();
       if (pointCount === 0) throw new UserFacingError(explainMissingPoints(skippedPointCount, hasRoute));
+      if (backwardStepCount >= pointCount / 2) throw new UserFacingError(REVERSED_TRACK_MESSAGE);
       return { name: fileName ?? trackName, skippedPointCount };
     },
   };
