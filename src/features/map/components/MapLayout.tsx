@@ -5,26 +5,37 @@ import { useBottomPaddingPt } from "../../../components/Screen";
 
 const MAP_HEIGHT_FRACTION = 0.31;
 const MIN_MAP_HEIGHT_PT = 190;
+const MIN_CARD_MARGIN_PT = 12;
+
+/** Edge to edge in portrait. In landscape the safe area is narrower than the screen, so the map is a card. */
+function useMapFrame(): { isLandscape: boolean; className: string; marginBottom: number } {
+  const { width, height } = useWindowDimensions();
+  const bottomInsetPt = useSafeAreaInsets().bottom;
+  const isLandscape = width > height;
+  return {
+    isLandscape,
+    className: `overflow-hidden border-border bg-surface ${isLandscape ? "ml-4 rounded-card border" : "border-y"}`,
+    marginBottom: isLandscape ? Math.max(bottomInsetPt, MIN_CARD_MARGIN_PT) : 0,
+  };
+}
 
 /**
  * A map above scrolling content, or beside it in landscape. The map does not scroll away, so that its
  * cursor is in view while the rider drags on a chart.
  */
 export function MapLayout({ map, children }: { map: ReactNode; children: ReactNode }): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const bottomInsetPt = useSafeAreaInsets().bottom;
+  const { isLandscape, className, marginBottom } = useMapFrame();
+  const mapHeightPt = Math.max(
+    MIN_MAP_HEIGHT_PT,
+    Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION),
+  );
   const paddingBottom = useBottomPaddingPt();
-  const isLandscape = width > height;
 
   return (
     <View className={`flex-1 ${isLandscape ? "flex-row" : ""}`}>
       <View
-        className={`overflow-hidden border-border bg-surface ${isLandscape ? "ml-4 w-[44%] rounded-card border" : "border-y"}`}
-        style={
-          isLandscape
-            ? { marginBottom: Math.max(bottomInsetPt, 12) }
-            : { height: Math.max(MIN_MAP_HEIGHT_PT, Math.round(height * MAP_HEIGHT_FRACTION)) }
-        }
+        className={className}
+        style={isLandscape ? { width: "44%", marginBottom } : { height: mapHeightPt }}
       >
         {map}
       </View>
@@ -33,6 +44,17 @@ export function MapLayout({ map, children }: { map: ReactNode; children: ReactNo
           {children}
         </View>
       </ScrollView>
+    </View>
+  );
+}
+
+/** A map in all the remaining space. children receives the height of the map that lies under the home bar. */
+export function FullMapLayout({ children }: { children: (bottomInsetPt: number) => ReactNode }): ReactNode {
+  const { isLandscape, className, marginBottom } = useMapFrame();
+  const bottomInsetPt = useSafeAreaInsets().bottom;
+  return (
+    <View className={`flex-1 ${className} ${isLandscape ? "mr-4" : ""}`} style={{ marginBottom }}>
+      {children(isLandscape ? 0 : bottomInsetPt)}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Scissors from "lucide-react-native/icons/scissors";
 import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Note } from "../../../components/Note";
 import { navigateBack } from "../../../components/ScreenHeader";
@@ -15,10 +15,16 @@ import { useIsEditingLocked } from "../../rides/hooks/useIsEditingLocked";
 import { useTrimRestriction } from "../../trim/hooks/useTrimRestriction";
 import { ExportButton } from "./ExportButton";
 
+/** In a narrower window, or with larger text, the labels of Rename and Delete do not fit side by side. */
+const MIN_ROW_WINDOW_WIDTH_PT = 280;
+
 export function RideActions({ ride }: { ride: Ride }): ReactNode {
   const isEditingLocked = useIsEditingLocked();
   const trimRestriction = useTrimRestriction(ride);
   const [editStep, setEditStep] = useState<RideEditStep | null>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const isRowLayout = width >= MIN_ROW_WINDOW_WIDTH_PT * fontScale;
+  const buttonClassName = isRowLayout ? "flex-1" : "";
 
   return (
     <View className="gap-4 pt-1">
@@ -34,13 +40,13 @@ export function RideActions({ ride }: { ride: Ride }): ReactNode {
       {trimRestriction === "rideOpen" && (
         <Note icon={Lock} text="Finish your current ride to trim this one" />
       )}
-      <View className="flex-row gap-4">
+      <View className={`gap-4 ${isRowLayout ? "flex-row" : ""}`}>
         <Button
           label="Rename"
           icon={Pencil}
           isDisabled={isEditingLocked}
           onPress={() => setEditStep("rename")}
-          className="flex-auto"
+          className={buttonClassName}
         />
         <Button
           label="Delete"
@@ -48,7 +54,7 @@ export function RideActions({ ride }: { ride: Ride }): ReactNode {
           variant="dangerOutline"
           isDisabled={isEditingLocked}
           onPress={() => setEditStep("delete")}
-          className="flex-auto"
+          className={buttonClassName}
         />
       </View>
       {isEditingLocked && <EditingLockNote />}

@@ -9,7 +9,9 @@ export function useHorizontalPan(
   config: Pick<PanGestureConfig, "testID" | "onUpdate" | "onDeactivate">,
 ): PanGesture {
   return usePanGesture({
-    ...config,
+    testID: config.testID,
+    onUpdate: config.onUpdate,
+    onDeactivate: config.onDeactivate,
     activeOffsetX: [-ACTIVATION_OFFSET_PT, ACTIVATION_OFFSET_PT],
     failOffsetY: [-FAILURE_OFFSET_PT, FAILURE_OFFSET_PT],
   });
