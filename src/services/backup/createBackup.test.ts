@@ -79,7 +79,7 @@ test("reports progress by points", async () => {
 
   await createBackup(context, { onProgress });
 
-  expect(onProgress.mock.calls).toEqual([[0.5], [0.75], [1]]);
+  expect(onProgress.mock.calls).toEqual([[0.25], [0.5], [0.75], [1]]);
 });
 
 test("leaves no file when cancelled", async () => {

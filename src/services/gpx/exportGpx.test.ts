@@ -14,7 +14,7 @@ import { CancellationError } from "../../core/operation";
 import type { TrackPoint } from "../../core/ride";
 import { exportGpx, writeGpxFile } from "./exportGpx";
 
-/** Longer than two pages of points. */
+/** Five pages of points. */
 const LONG_TRACK = buildTrack([{ durationS: 2499, speedKmh: 72 }]);
 
 async function exportText(points: TrackPoint[], name?: string, locale = IRISH_LOCALE) {
@@ -94,7 +94,7 @@ test("reports progress after each page", async () => {
 
   await exportGpx(context, ride.id, { onProgress });
 
-  expect(onProgress.mock.calls).toEqual([[0.4], [0.8], [1]]);
+  expect(onProgress.mock.calls).toEqual([[0.2], [0.4], [0.6], [0.8], [1]]);
 });
 
 test("leaves no file when cancelled", async () => {

@@ -3,7 +3,7 @@ import type { SeqRange } from "../../core/track/segmentList";
 import type { SqlSession, SqlValue } from "../../ports/SqlDriver";
 
 /** Bounds both memory and the length of one JavaScript task. */
-const READ_PAGE_POINT_COUNT = 1000;
+const READ_PAGE_POINT_COUNT = 500;
 /** Keeps one statement far below SQLite's limit of 32,766 parameters. */
 const INSERT_BATCH_POINT_COUNT = 500;
 

@@ -11,8 +11,8 @@ const MAX_COMMENT_BYTES = 0xffff;
 const MAX_DIRECTORY_BYTES = 16_000_000;
 const STORED_METHOD = 0;
 /** These bound both memory and the length of one JavaScript task. Deflated text expands about tenfold. */
-const STORED_CHUNK_BYTES = 64 * 1024;
-const DEFLATED_CHUNK_BYTES = 16 * 1024;
+const STORED_CHUNK_BYTES = 32 * 1024;
+const DEFLATED_CHUNK_BYTES = 8 * 1024;
 
 export interface ZipEntry {
   path: string;

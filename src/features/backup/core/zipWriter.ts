@@ -1,7 +1,7 @@
 import { Zip, ZipDeflate, ZipPassThrough, type ZipInputFile } from "fflate";
 
 /** Deflating is slow without a JIT. This bounds the length of one JavaScript task. */
-const MAX_DEFLATE_INPUT_BYTES = 32 * 1024;
+const MAX_DEFLATE_INPUT_BYTES = 16 * 1024;
 
 export interface ZipEntrySource {
   path: string;
