@@ -32,7 +32,14 @@ export default defineConfig(
       "@typescript-eslint/require-await": "off",
     },
   },
-  // A log line could carry coordinates, so the released app writes none.
-  { files: ["app/**", "src/**", "index.ts"], rules: { "no-console": "error" } },
+  {
+    files: ["app/**", "src/**", "index.ts"],
+    ignores: TEST_FILES,
+    rules: {
+      // A log line could carry coordinates, so the released app writes none.
+      "no-console": "error",
+      "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks toSorted." }],
+    },
+  },
   boundaryConfigs,
 );

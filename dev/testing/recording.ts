@@ -22,8 +22,17 @@ export async function driveLegs(services: NodeServices, ...legs: DriveLeg[]) {
     start,
   ).at(-1);
   lastFixByPorts.set(services.clock, endFix);
-  await feedFixes(services, buildDrive(legs, start).slice(1));
+  for (const fix of buildDrive(legs, start).slice(1)) {
+    await feedFixes(services, [fix]);
+    await waitForWrites(services);
+  }
   services.clock.setTimeMs(endFix.t);
+  await waitForWrites(services);
+}
+
+/** The database runs its tasks in order, so this includes a write that a timer started. */
+async function waitForWrites({ database }: NodeServices) {
+  await database.execute("SELECT 1");
 }
 
 export async function launchRecording(settings = {}, ports = createNodePorts()) {
@@ -55,9 +64,7 @@ export async function setAppActive(services: NodeServices, isActive: boolean) {
 export async function waitUntilSettled(services: NodeServices) {
   await services.tracking.waitUntilIdle();
   await services.tracking.waitUntilIdle();
-  // The database runs its tasks in order, and a queued flush enters that queue after the previous one.
-  await services.database.execute("SELECT 1");
-  await services.database.execute("SELECT 1");
+  await waitForWrites(services);
 }
 
 export function getActiveRide(services: NodeServices) {

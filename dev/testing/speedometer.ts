@@ -1,6 +1,5 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
-import { State } from "react-native-gesture-handler";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { createGestureController } from "react-native-gesture-handler/jest-utils";
 import { FULL_ACCESS } from "../fakes/fakeLocationProvider";
 import { createNodePorts } from "../fakes/nodePorts";
 import { driveLegs, waitUntilSettled } from "./recording";
@@ -34,11 +33,18 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export function holdButton(label: string) {
-  return act(async () => fireGestureHandler(getByGestureTestId(label)));
+  const gesture = createGestureController(label);
+  return act(async () => {
+    gesture.begin();
+    gesture.activate();
+    gesture.end();
+  });
 }
 
 export function tapHoldButton(label: string) {
-  return act(async () =>
-    fireGestureHandler(getByGestureTestId(label), [{ state: State.BEGAN }, { state: State.FAILED }]),
-  );
+  const gesture = createGestureController(label);
+  return act(async () => {
+    gesture.begin();
+    gesture.fail();
+  });
 }

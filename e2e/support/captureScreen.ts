@@ -50,7 +50,7 @@ export async function captureScreen(page: Page, stateName: string, prepareView =
   await fontStyle.evaluate((element) => element.remove());
 }
 
-/** A browser has no system font scale, so this enlarges all text below the size of the large figures. */
+/** A browser has no system font scale, so this enlarges all text except the dial and the large figures. */
 function createLargeFontCss(page: Page) {
   return page.evaluate((scale) => {
     const rules = [...document.querySelectorAll("div[dir], h1, input")].map((element, index) => {
@@ -59,9 +59,10 @@ function createLargeFontCss(page: Page) {
       );
       element.setAttribute("data-text-index", String(index));
       const declarations = `font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important`;
-      return fontSize < 36 ? `[data-text-index="${index}"] { ${declarations} }` : "";
+      const isScalable = fontSize < 36 && !element.closest("[data-testid=dial-area]");
+      return isScalable ? `[data-text-index="${index}"] { ${declarations} }` : "";
     });
-    return `/* large text */ ${rules.join("\n")}`;
+    return rules.join("\n");
   }, LARGE_FONT_SCALE);
 }
 

@@ -6,12 +6,12 @@ export const MAX_LAYOUT_FONT_SCALE = 1.3;
 const MAX_RUNNING_TEXT_FONT_SCALE = 2;
 
 const VARIANT_CLASSES = {
-  display: "font-figure text-[50px] leading-[54px]",
+  display: "font-figure text-[48px] leading-[54px]",
   title: "font-heading text-[26px] leading-[32px]",
   heading: "font-heading text-[20px] leading-[26px]",
   subheading: "font-heading text-[18px] leading-[23px]",
   label: "font-label text-[16px] leading-[21px]",
-  control: "font-heading text-[14px] leading-[19px]",
+  control: "font-heading text-[13px] leading-[18px]",
   body: "font-body text-[16px] leading-[22px]",
   caption: "font-body text-[14px] leading-[19px]",
   overline: "font-label text-[13px] leading-[17px] uppercase tracking-[1px]",

@@ -5,7 +5,7 @@ import { AppText, type TextColor } from "./AppText";
 import { Icon } from "./Icon";
 
 export const BUTTON_CLASSES =
-  "min-h-16 min-w-16 flex-row items-center justify-center gap-2 rounded-card border-2 px-2";
+  "min-h-16 min-w-16 flex-row items-center justify-center gap-2 rounded-card border-2 px-1.5";
 
 export const BUTTON_VARIANTS = {
   primary: { className: "border-primary bg-primaryFill", color: "onPrimary" },
@@ -24,15 +24,21 @@ interface ButtonContentProps {
   isIconFilled?: boolean;
   /** Shows only the icon. Screen readers still get the label. */
   isLabelHidden?: boolean;
+  isLabelLarge?: boolean;
 }
 
 export function ButtonContent(props: ButtonContentProps & { color: TextColor }): ReactNode {
-  const { label, icon, isIconFilled, isLabelHidden, color } = props;
+  const { label, icon, isIconFilled, isLabelHidden, isLabelLarge, color } = props;
   return (
     <>
       {icon && <Icon icon={icon} color={color} isFilled={isIconFilled} sizePt={isLabelHidden ? 28 : 24} />}
       {!isLabelHidden && (
-        <AppText variant="heading" color={color} numberOfLines={2} className="shrink text-center">
+        <AppText
+          variant={isLabelLarge ? "title" : "heading"}
+          color={color}
+          numberOfLines={2}
+          className="shrink text-center"
+        >
           {label}
         </AppText>
       )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "../../../components/Button";
-import { Screen, useBottomPaddingPt } from "../../../components/Screen";
+import { Screen, ScreenScrollView } from "../../../components/Screen";
 import { useOperation } from "../../../hooks/useOperation";
 import { useServices } from "../../../hooks/useServices";
 import { requestForegroundAccess } from "../../../services/recording/locationAccess";
@@ -11,7 +11,6 @@ import { SafetyNotice } from "./SafetyNotice";
 
 export function FirstRunScreen(): ReactNode {
   const services = useServices();
-  const paddingBottom = useBottomPaddingPt();
   const acceptance = useOperation(async () => {
     await requestForegroundAccess(services);
     await updateSettings(services, { safetyAccepted: true });
@@ -19,18 +18,13 @@ export function FirstRunScreen(): ReactNode {
 
   return (
     <Screen>
-      <View className="w-full max-w-2xl flex-1 self-center" style={{ paddingBottom }}>
-        <ScrollView contentContainerClassName="gap-4 p-5">
+      <ScreenScrollView>
+        <View className="grow gap-4 pt-4">
           <BrandMark />
           <SafetyNotice />
-        </ScrollView>
-        <Button
-          label="I understand"
-          variant="primary"
-          onPress={() => acceptance.start()}
-          className="mx-4 mt-2"
-        />
-      </View>
+        </View>
+        <Button label="I understand" variant="primary" onPress={() => acceptance.start()} />
+      </ScreenScrollView>
     </Screen>
   );
 }

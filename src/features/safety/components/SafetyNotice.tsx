@@ -9,7 +9,7 @@ export function SafetyNotice(): ReactNode {
   return (
     <>
       <AppText role="heading" variant="display" maxFontSizeMultiplier={1}>
-        {"Watch the road,\nnot the phone."}
+        Watch the road, not&nbsp;the&nbsp;phone.
       </AppText>
       <IconParagraph
         icon={TriangleAlert}

@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useServices } from "../../../hooks/useServices";
 import { FONT_ASSETS } from "../../../theme/fonts";
 import { ThemeScope } from "../../../theme/ThemeScope";
@@ -29,14 +30,16 @@ export function RootLayout(): ReactNode {
   if (!isReady) return null;
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <ThemeScope name={themeName}>
-        <SystemAppearance />
-        {initialization.isSuccess ? (
-          <AppNavigator />
-        ) : (
-          <StorageErrorScreen error={initialization.error} onRetry={() => void initialization.refetch()} />
-        )}
-      </ThemeScope>
+      <SafeAreaProvider>
+        <ThemeScope name={themeName}>
+          <SystemAppearance />
+          {initialization.isSuccess ? (
+            <AppNavigator />
+          ) : (
+            <StorageErrorScreen error={initialization.error} onRetry={() => void initialization.refetch()} />
+          )}
+        </ThemeScope>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -19,12 +19,12 @@ import { useFillFraction } from "../hooks/useFillFraction";
 import { useSpeedLimitMps } from "../hooks/useSpeedAlert";
 
 // In the units of the view box.
-const INNER_RADIUS = 141;
-const OUTER_RADIUS = 166;
+const INNER_RADIUS = 144;
+const OUTER_RADIUS = 167;
 const RIM_RADIUS = 170;
 const LABEL_RADIUS = 186;
 const LABEL_FONT_SIZE = 17;
-const ALERT_DISC_RADIUS = 136;
+const ALERT_DISC_RADIUS = 141;
 
 const ARC_RADIUS = (INNER_RADIUS + OUTER_RADIUS) / 2;
 const ARC_LENGTH = computeArcLength(ARC_RADIUS);

@@ -61,7 +61,7 @@ export function HoldButton({ label, icon, isIconFilled, variant, onHold }: HoldB
     minDuration: HOLD_DURATION_MS,
     maxDistance: MAX_FINGER_TRAVEL_PT,
     shouldCancelWhenOutside: false,
-    runOnJS: true,
+    disableReanimated: true,
     onBegin: () => progress.set(withTiming(1, FILL_ANIMATION)),
     onActivate: completeHold,
     onFinalize: ({ canceled }) => {

@@ -36,6 +36,7 @@ export function RideControls({ isFinishing, onStop }: RideControlsProps): ReactN
     return (
       <Button
         label="Start"
+        isLabelLarge
         icon={Play}
         isIconFilled
         variant="primary"

@@ -29,8 +29,9 @@ export function StatusRow(): ReactNode {
 function GpsIndicator(): ReactNode {
   const { label, barCount } = GPS_INDICATORS[useRecording((state) => state.gpsQuality)];
   return (
-    <View className="flex-row items-center gap-2">
-      <View aria-hidden className="flex-row items-end gap-[3px]">
+    // Beside a long badge on a narrow screen, the label wraps out of view and the bars remain.
+    <View className="h-7 flex-1 flex-row flex-wrap items-center gap-x-2 overflow-hidden">
+      <View aria-hidden className="h-7 flex-row items-end gap-[3px] pb-1">
         {BAR_HEIGHT_CLASSES.map((heightClass, index) => (
           <View
             key={heightClass}

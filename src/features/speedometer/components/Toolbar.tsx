@@ -43,7 +43,7 @@ function ToolbarButton(props: {
       aria-label={label}
       accessibilityHint={hint}
       onPress={onPress}
-      className="min-h-16 min-w-16 flex-1 items-center justify-center rounded-card border-2 border-outline active:opacity-60"
+      className="min-h-16 min-w-16 flex-1 items-center justify-center rounded-card border-2 border-outline px-0.5 active:opacity-60"
     >
       <Icon icon={icon} />
       <AppText variant="control" numberOfLines={1} adjustsFontSizeToFit>

@@ -1,7 +1,9 @@
+import Lock from "lucide-react-native/icons/lock";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
 import { useBackAction } from "../hooks/useBackAction";
 import { HoldButton } from "./HoldButton";
 
@@ -10,7 +12,8 @@ export function UnlockControl({ onUnlock }: { onUnlock: () => void }): ReactNode
   useBackAction();
   return (
     <>
-      <View className="flex-1 items-center justify-center rounded-card border border-border bg-surface">
+      <View className="flex-1 flex-row items-center justify-center gap-2 rounded-card border border-border bg-surface">
+        <Icon icon={Lock} color="textSecondary" />
         <AppText variant="heading" color="textSecondary">
           Controls locked
         </AppText>

@@ -14,6 +14,6 @@ test("drops the labels before the ring", () => {
 test("keeps the numeral's size when the ring does not fit", () => {
   expect(computeDialLayout(320, { width: 320, height: 180 })).toMatchObject({
     viewBox: null,
-    numeralSizePt: expect.closeTo(132.8),
+    numeralSizePt: expect.closeTo(131.84),
   });
 });

@@ -1,5 +1,5 @@
 /** Two digits of the figure font then span 40% of the screen's shorter side. */
-const NUMERAL_SIZE_RATIO = 0.415;
+const NUMERAL_SIZE_RATIO = 0.412;
 
 /** The dial is drawn in these units around its centre. The screen's shorter side is 400 of them. */
 const UNITS_PER_SHORT_SIDE = 400;
@@ -12,7 +12,7 @@ export interface ViewBox {
 }
 
 const LABELLED_VIEW_BOX: ViewBox = { x: -200, y: -196, width: 400, height: 340 };
-const UNLABELLED_VIEW_BOX: ViewBox = { x: -172, y: -172, width: 344, height: 309 };
+const UNLABELLED_VIEW_BOX: ViewBox = { x: -172, y: -172, width: 344, height: 314 };
 
 export interface DialLayout {
   numeralSizePt: number;

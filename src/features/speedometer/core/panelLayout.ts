@@ -3,7 +3,7 @@ const MIN_CONTENT_WIDTH_PT = 304;
 const MAX_LANDSCAPE_PANEL_WIDTH_PT = 420;
 const MARGIN_PT = 16;
 /** "10:24:07" is about 3.4 font sizes wide, and it has a little less than half of the content width. */
-const FIGURE_SIZE_RATIO = 0.135;
+const FIGURE_SIZE_RATIO = 0.128;
 const MAX_FIGURE_SIZE_PT = 54;
 const COMPACT_FIGURE_SIZE_PT = 36;
 const COMPACT_PORTRAIT_HEIGHT_PT = 700;
