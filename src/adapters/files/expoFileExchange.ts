@@ -11,13 +11,19 @@ const SHARING_OPTIONS: Record<SharedFileType, SharingOptions> = {
   zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
 };
 
+/** UIKit drops a share sheet that is presented while a progress sheet is still opening, and shareAsync then never settles. */
+const MODAL_TRANSITION_MS = 500;
+
 const PICKED_COPY_PATH = "picked-file";
 
 export function createExpoFileExchange(): FileExchange {
   // A process that was killed during an import leaves its copy behind.
   removePickedCopy();
   return {
-    shareFile: async (cachePath, type) => shareAsync(getCacheUri(cachePath), SHARING_OPTIONS[type]),
+    async shareFile(cachePath, type) {
+      if (Platform.OS === "ios") await new Promise((resolve) => setTimeout(resolve, MODAL_TRANSITION_MS));
+      await shareAsync(getCacheUri(cachePath), SHARING_OPTIONS[type]);
+    },
     async pickFile() {
       // File providers disagree on the MIME type of GPX, so a filter would hide valid files.
       const pick = await File.pickFileAsync({ mimeTypes: "*/*" });
