@@ -22,7 +22,7 @@ async function recordRide(page, durationS, speedKmh) {
   await simulateDrive(page, { durationS: 5, speedKmh, headingDegrees: 90 });
   await setPhoneState(page, { isLocked: true });
   await simulateDrive(page, { durationS, hasSignal: false });
-  await simulateDrive(page, { durationS: 5, hasSignal: true });
+  await simulateDrive(page, { durationS: 20, hasSignal: true });
   await setPhoneState(page, { isLocked: false });
 }
 

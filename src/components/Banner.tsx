@@ -6,7 +6,7 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
 const BANNER_CLASSES =
-  "min-h-16 flex-row items-center gap-3 rounded-card border border-warningBorder bg-warningFill px-4 py-2";
+  "min-h-16 flex-row items-center gap-2 rounded-card border border-warningBorder bg-warningFill px-3 py-2";
 
 interface BannerProps {
   icon: LucideIcon;
@@ -19,7 +19,7 @@ interface BannerProps {
 export function Banner({ icon, title, message, onPress }: BannerProps): ReactNode {
   const content = (
     <>
-      <Icon icon={icon} color="onWarning" sizePt={26} />
+      <Icon icon={icon} color="onWarning" />
       <View className="flex-1">
         <AppText variant="subheading" color="onWarning">
           {title}
@@ -48,7 +48,7 @@ export function Banner({ icon, title, message, onPress }: BannerProps): ReactNod
       className={`${BANNER_CLASSES} min-w-16 active:opacity-60`}
     >
       {content}
-      <Icon icon={ChevronRight} color="onWarning" />
+      <Icon icon={ChevronRight} color="onWarning" sizePt={20} />
     </Pressable>
   );
 }

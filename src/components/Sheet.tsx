@@ -37,7 +37,13 @@ export function Sheet({ onDismiss, children }: SheetProps): ReactNode {
           style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
         >
           <KeyboardAvoidingView behavior="padding" className="flex-1">
-            <Pressable accessible={false} focusable={false} onPress={onDismiss} className="min-h-2 flex-1" />
+            <Pressable
+              accessible={false}
+              focusable={false}
+              onPress={onDismiss}
+              className="min-h-2 flex-1"
+              style={{ outlineWidth: 0 }}
+            />
             <View
               accessibilityViewIsModal
               onAccessibilityEscape={onDismiss}

@@ -6,7 +6,7 @@ const MARGIN_PT = 16;
 const FIGURE_SIZE_RATIO = 0.128;
 const MAX_FIGURE_SIZE_PT = 54;
 const COMPACT_FIGURE_SIZE_PT = 36;
-const COMPACT_PORTRAIT_HEIGHT_PT = 700;
+const SHORT_PORTRAIT_HEIGHT_PT = 700;
 
 /** Sizes for everything around the dial: below it in portrait, and beside it in landscape. */
 export interface PanelLayout {
@@ -34,13 +34,14 @@ export function computePanelLayout(
   );
   const widthPt = isLandscape ? landscapeWidthPt : width;
   const marginPt = clamp((widthPt - MIN_CONTENT_WIDTH_PT) / 2, 0, MARGIN_PT);
-  const isCompact = isLandscape ? hasBanner : height < COMPACT_PORTRAIT_HEIGHT_PT;
+  const isShortPortrait = !isLandscape && height < SHORT_PORTRAIT_HEIGHT_PT;
+  const isCompact = isShortPortrait || hasBanner;
   const figureSizePt = Math.min((widthPt - 2 * marginPt) * FIGURE_SIZE_RATIO, MAX_FIGURE_SIZE_PT);
   return {
     isLandscape,
     widthPt,
     marginPt,
-    gapPt: isCompact || isLandscape ? 6 : 20,
+    gapPt: isShortPortrait || isLandscape ? 6 : 16,
     figureSizePt: isCompact ? COMPACT_FIGURE_SIZE_PT : figureSizePt,
     mainButtonHeightPt: isCompact ? 64 : 88,
   };
