@@ -48,7 +48,7 @@ test("list and swipe", async ({ page }) => {
   await captureScreen(page, "rides");
 
   await swipeRide(page, "Over the pass");
-  await expect(getButton(page, "Rename")).toBeVisible();
+  await expect(getButton(page, "Rename")).toBeInViewport();
   await captureScreen(page, "rides-swiped");
 });
 

@@ -89,7 +89,8 @@ describe("rename", () => {
     await openStep("Rename");
     await typeName("Lake loop");
 
-    await fireEvent(screen.getByLabelText("Name"), "requestClose");
+    const [modal] = screen.container.queryAll((element) => element.type === "Modal");
+    await fireEvent(modal, "requestClose");
     await pressButton("Keep editing");
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Lake loop");

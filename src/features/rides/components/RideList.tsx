@@ -77,7 +77,7 @@ export function RideList({ query, isRideOpen, onOpen, onEdit }: RideListProps): 
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={
-        <ListColumn className="gap-3 pb-1 pt-2">
+        <ListColumn className="gap-4 pb-1 pt-2">
           {isRideOpen && <OpenRideCard />}
           {isRideOpen && <Note icon={Lock} text="Finish this ride to import GPX files" />}
           {totals && totals.rideCount > 0 && <AllTimeTotals totals={totals} />}

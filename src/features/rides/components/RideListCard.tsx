@@ -55,13 +55,15 @@ export function RideListCard({ ride, thumbnailRoute, onPress, onEdit }: RideList
       className={`${LIST_CARD_CLASSES} min-h-16 min-w-16 active:bg-border`}
     >
       <RouteThumbnail rideId={ride.id} route={thumbnailRoute} sizePt={thumbnailSizePt} />
-      <View className="flex-1">
-        <AppText variant="subheading" numberOfLines={2}>
-          {ride.name}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" className="mb-0.5">
-          {`${day} · ${time}`}
-        </AppText>
+      <View className="flex-1 sm:flex-row sm:items-center sm:gap-4 sm:pr-3">
+        <View className="sm:flex-1">
+          <AppText variant="subheading" numberOfLines={2}>
+            {ride.name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" className="mb-0.5">
+            {`${day} · ${time}`}
+          </AppText>
+        </View>
         <RideFigures
           distance={distance.value}
           distanceUnit={distance.unit}

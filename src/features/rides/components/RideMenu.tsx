@@ -27,8 +27,9 @@ export function RideMenu({ ride, onRename, onDelete, onClose }: RideMenuProps): 
         message={`${formatDate(ride.startedAt)} · ${joinMeasurement(formatDistance(ride.distanceM))}`}
       />
       {isLocked && <EditingLockNote />}
+      <Button label="Rename" icon={Pencil} isDisabled={isLocked} onPress={onRename} />
+      {/* Delete lies where the confirmation has Cancel, so that a double tap cannot delete the ride. */}
       <View className="flex-row gap-4">
-        <Button label="Rename" icon={Pencil} isDisabled={isLocked} onPress={onRename} className="flex-1" />
         <Button
           label="Delete"
           icon={Trash}
@@ -37,8 +38,8 @@ export function RideMenu({ ride, onRename, onDelete, onClose }: RideMenuProps): 
           onPress={onDelete}
           className="flex-1"
         />
+        <Button label="Cancel" onPress={onClose} className="flex-1" />
       </View>
-      <Button label="Cancel" onPress={onClose} />
     </>
   );
 }

@@ -23,7 +23,7 @@ export function SpeedAlertSection({ settings, onChange }: SectionProps): ReactNo
     <SettingsSection icon={BellRing} title="Alert">
       <ToggleRow
         title="Speed alert"
-        description="The dial changes and vibrates once above a speed you set"
+        description="Warns you when you go above a speed you set"
         isOn={settings.speedAlert}
         onChange={(speedAlert) => onChange({ speedAlert })}
       />
