@@ -3,7 +3,7 @@ import { chromiumLaunchOptions } from "./dev/chromium";
 
 const EXPORT_PORT = 8093;
 /** Set it to the address of a running `npm run dev`, to skip the export. */
-const previewUrl = process.env.PREVIEW_URL as string | undefined;
+const previewUrl = process.env.PREVIEW_URL;
 const baseURL = previewUrl ?? `http://127.0.0.1:${EXPORT_PORT}`;
 
 export default defineConfig({

@@ -9,7 +9,7 @@ function findChromium(): string {
   const candidates = directories.flatMap((directory) =>
     EXECUTABLE_NAMES.map((name) => join(directory, name)),
   );
-  const path = (process.env.CHROMIUM_PATH as string | undefined) ?? candidates.find(existsSync);
+  const path = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!path) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
   return path;
 }

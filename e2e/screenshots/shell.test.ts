@@ -28,3 +28,10 @@ test("database that fails to open", async ({ page }) => {
   await expect(page.getByText("Your rides couldn’t be opened")).toBeVisible();
   await captureScreen(page, "storage-error");
 });
+
+test("screen that throws", async ({ page }) => {
+  await launchApp(page);
+  await page.evaluate(() => window.simulator.services.settingsStore.setState({ units: "invalid" }));
+  await expect(page.getByText("This screen ran into a problem")).toBeVisible();
+  await captureScreen(page, "screen-error");
+});

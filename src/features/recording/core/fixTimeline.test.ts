@@ -2,12 +2,12 @@ import { createFix } from "../../../../dev/drives/buildDrive";
 import { createFixTimeline } from "./fixTimeline";
 
 /** Each delivery is [system time, fix time], in seconds. Returns the aligned times and the final time. */
-function alignDeliveries(deliveries, getOverrides = (_index) => ({})) {
+function alignDeliveries(deliveries, latitudes = []) {
   let systemTimeMs = 0;
   const timeline = createFixTimeline(() => systemTimeMs);
   const fixes = deliveries.flatMap(([systemTimeS, fixTimeS], index) => {
     systemTimeMs = systemTimeS * 1000;
-    return timeline.alignFix(createFix({ t: fixTimeS * 1000, ...getOverrides(index) }));
+    return timeline.alignFix(createFix({ t: fixTimeS * 1000, lat: latitudes[index] ?? 46 }));
   });
   return { timesS: fixes.map((fix) => fix.t / 1000), endTimeS: timeline.getTimeMs() / 1000 };
 }
@@ -56,5 +56,5 @@ test("catches up with a system clock that runs ahead", () => {
 test("drops old fixes that are far from the last position", () => {
   const deliveries = pairTimes([4000, 4001, 4001, 4001], [4000, 1, 2, 3]);
 
-  expect(alignDeliveries(deliveries, (index) => ({ lat: index === 0 ? 47 : 46 })).timesS).toEqual([4000]);
+  expect(alignDeliveries(deliveries, [47, 46, 46, 46]).timesS).toEqual([4000]);
 });
