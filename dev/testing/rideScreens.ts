@@ -1,15 +1,18 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, configure, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { createFakeRouteMap } from "../fakes/fakeRouteMap";
 import { storeHillRide } from "./hillRide";
 import { launchTestServices, renderApp } from "./renderApp";
 
+// These screens render maps and charts, which can exceed the default of 1 s on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
+
 export const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 /** Waits for the ride and its charts, then gives each measured view a size, as the native layout would. */
 export async function layOutRideScreen() {
-  await waitFor(() => expect(screen.queryAllByRole("progressbar")).toHaveLength(0), { timeout: 30_000 });
+  await waitFor(() => expect(screen.queryAllByRole("progressbar")).toHaveLength(0));
   for (const view of screen.queryAllByTestId("measured-view")) {
     await fireEvent(view, "layout", { nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 260 } } });
   }

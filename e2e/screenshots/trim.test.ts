@@ -25,6 +25,7 @@ test("trim, from the first view to a failure", async ({ page }) => {
   await captureScreen(page, "trim-selected");
 
   await getButton(page, "Cut more from the start").click();
+  await expect(getButton(page, "Trim ride")).toBeEnabled({ timeout: 60_000 });
   await captureScreen(page, "trim-close-up", () => getButton(page, "Trim ride").scrollIntoViewIfNeeded());
 
   await getButton(page, "Trim ride").click();

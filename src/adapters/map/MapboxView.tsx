@@ -9,18 +9,14 @@ import {
 } from "@rnmapbox/maps";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import {
-  CASING_WIDTH_PT,
-  MAP_DIMMING_OPACITY,
-  MARKER_RADIUS_PT,
-  ROUTE_WIDTH_PT,
-} from "../../features/map/core/mapStyle";
+import { CASING_WIDTH_PT, MAP_DIMMING_OPACITY, ROUTE_WIDTH_PT } from "../../features/map/core/mapStyle";
 import type { RouteMapViewProps } from "../../ports/RouteMap";
 import { useTheme } from "../../theme/ThemeScope";
 import { buildMarkerShape, buildStrokeShape } from "./mapboxShapes";
 import { STYLE_URLS } from "./mapboxStyles";
 
 const ORNAMENT_MARGIN_PT = 8;
+const GLYPH_SIZE_RATIO = 1.2;
 const MARKER_LAYER_ID = "tarmark-marker-circles";
 const ROUND_LINE_STYLE = { lineCap: "round", lineJoin: "round" } as const;
 
@@ -78,7 +74,7 @@ export function MapboxView(props: RouteMapViewProps): ReactNode {
           id={MARKER_LAYER_ID}
           style={{
             circleSortKey: ["get", "index"],
-            circleRadius: MARKER_RADIUS_PT,
+            circleRadius: ["get", "radius"],
             circleColor: ["get", "fill"],
             circleStrokeColor: colors.background,
             circleStrokeWidth: CASING_WIDTH_PT,
@@ -91,7 +87,7 @@ export function MapboxView(props: RouteMapViewProps): ReactNode {
             symbolSortKey: ["get", "reverseIndex"],
             textField: ["get", "text"],
             textFont: ["DIN Pro Bold", "Arial Unicode MS Bold"],
-            textSize: MARKER_RADIUS_PT + 2,
+            textSize: ["*", ["get", "radius"], GLYPH_SIZE_RATIO],
             textColor: ["get", "glyph"],
           }}
         />

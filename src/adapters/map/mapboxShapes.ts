@@ -1,5 +1,5 @@
 import { unwrapLongitude, type Position } from "../../core/geodesy";
-import { getMarkerColors } from "../../features/map/core/mapStyle";
+import { getMarkerColors, MARKER_RADIUS_PT, MARKER_SCALES } from "../../features/map/core/mapStyle";
 import type { MapMarker, MapStroke } from "../../ports/RouteMap";
 import type { ThemeName } from "../../theme/tokens";
 
@@ -39,6 +39,7 @@ export function buildMarkerShape(
       properties: {
         ...getMarkerColors(marker.kind, themeName),
         text: MARKER_GLYPHS[marker.kind],
+        radius: MARKER_RADIUS_PT * MARKER_SCALES[marker.kind],
         index,
         reverseIndex: -index,
       },

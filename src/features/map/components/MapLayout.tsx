@@ -3,8 +3,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBottomPaddingPt } from "../../../components/Screen";
 
-const MAP_HEIGHT_FRACTION = 0.31;
-const MIN_MAP_HEIGHT_PT = 190;
+const MIN_MAP_HEIGHT_PT = 208;
 const MIN_CARD_MARGIN_PT = 12;
 
 /** Edge to edge in portrait. In landscape the safe area is narrower than the screen, so the map is a card. */
@@ -19,15 +18,22 @@ function useMapFrame(): { isLandscape: boolean; className: string; marginBottom:
   };
 }
 
+interface MapLayoutProps {
+  map: ReactNode;
+  /** Of the window, in portrait. */
+  mapHeightFraction?: number;
+  children: ReactNode;
+}
+
 /**
  * A map above scrolling content, or beside it in landscape. The map does not scroll away, so that its
  * cursor is in view while the rider drags on a chart.
  */
-export function MapLayout({ map, children }: { map: ReactNode; children: ReactNode }): ReactNode {
+export function MapLayout({ map, mapHeightFraction = 0.31, children }: MapLayoutProps): ReactNode {
   const { isLandscape, className, marginBottom } = useMapFrame();
   const mapHeightPt = Math.max(
     MIN_MAP_HEIGHT_PT,
-    Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION),
+    Math.round(useWindowDimensions().height * mapHeightFraction),
   );
   const paddingBottom = useBottomPaddingPt();
 

@@ -2,7 +2,13 @@ import type { ReactNode } from "react";
 import Svg, { Circle, G, Path } from "react-native-svg";
 import type { MapMarker, MapOverlay, MapViewport } from "../../../ports/RouteMap";
 import { useTheme } from "../../../theme/ThemeScope";
-import { CASING_WIDTH_PT, getMarkerColors, MARKER_RADIUS_PT, ROUTE_WIDTH_PT } from "../core/mapStyle";
+import {
+  CASING_WIDTH_PT,
+  getMarkerColors,
+  MARKER_RADIUS_PT,
+  MARKER_SCALES,
+  ROUTE_WIDTH_PT,
+} from "../core/mapStyle";
 import { buildPathData, projectPosition } from "../core/viewport";
 
 const COMPACT_ROUTE_WIDTH_PT = 2.5;
@@ -47,7 +53,8 @@ export function OverlayDrawing({ overlay, viewport, isCompact = false }: Overlay
       {overlay.markers.map((marker, index) => {
         const { x, y } = projectPosition(marker, viewport);
         const { fill, glyph } = getMarkerColors(marker.kind, themeName);
-        const transform = `translate(${x.toFixed(1)} ${y.toFixed(1)}) scale(${isCompact ? COMPACT_MARKER_SCALE : 1})`;
+        const scale = isCompact ? COMPACT_MARKER_SCALE : MARKER_SCALES[marker.kind];
+        const transform = `translate(${x.toFixed(1)} ${y.toFixed(1)}) scale(${scale})`;
         return (
           <G key={index} testID={`${marker.kind}-marker`} transform={transform}>
             <Circle r={MARKER_RADIUS_PT + CASING_WIDTH_PT} fill={colors.background} />

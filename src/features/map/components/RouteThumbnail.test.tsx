@@ -27,7 +27,7 @@ async function renderThumbnail(outcome = "success", rideOptions = {}) {
 test("draws the route over the map image, with the attribution", async () => {
   await renderThumbnail();
 
-  expect(await screen.findByTestId("thumbnail-map", INCLUDE_HIDDEN, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByTestId("thumbnail-map", INCLUDE_HIDDEN)).toBeOnTheScreen();
   expect(screen.getByTestId("route-line", INCLUDE_HIDDEN)).toBeOnTheScreen();
   expect(screen.getByText("© Mapbox © OSM", INCLUDE_HIDDEN)).toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ test("draws the route alone when the map fails", async () => {
 
 test("drops the previous image when it is recycled for another ride", async () => {
   const { route, routeMap } = await renderThumbnail();
-  await screen.findByTestId("thumbnail-map", INCLUDE_HIDDEN, { timeout: 10_000 });
+  await screen.findByTestId("thumbnail-map", INCLUDE_HIDDEN);
   routeMap.renderSnapshot.mockReturnValue(new Promise(() => {}));
 
   await screen.rerender(<RouteThumbnail rideId="other" route={route} sizePt={88} />);

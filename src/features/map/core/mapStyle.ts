@@ -5,6 +5,8 @@ export const ROUTE_WIDTH_PT = 4.5;
 /** The outline, in the background colour, that sets the route and the markers off from the map. */
 export const CASING_WIDTH_PT = 2;
 export const MARKER_RADIUS_PT = 10;
+/** Stops are smaller, so that several of them leave the route visible. */
+export const MARKER_SCALES: Record<MapMarker["kind"], number> = { start: 1, end: 1, stop: 0.7 };
 
 /** A layer of the surface colour, at this opacity, dims and warms the provider's grey night map. */
 export const MAP_DIMMING_OPACITY: Record<ThemeName, number> = { day: 0, night: 0.6 };

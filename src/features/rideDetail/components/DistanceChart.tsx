@@ -9,6 +9,7 @@ import type { ChartSeries } from "../core/chartSeries";
 
 export const CHART_HEIGHT_PT = 132;
 const Y_AXIS_WIDTH_PT = 44;
+const RIGHT_MARGIN_PT = 16;
 const X_AXIS_HEIGHT_PT = 24;
 const TOP_MARGIN_PT = 10;
 const UNIT_DOMAIN: Record<"x" | "y", [number, number]> = { x: [0, 1], y: [0, 1] };
@@ -26,22 +27,25 @@ interface DistanceChartProps {
   series: ChartSeries;
   color: ColorToken;
   heightPt?: number;
-  rightMarginPt?: number;
+  /** Replaces the labels of the y axis with an empty margin of this width on both sides. */
+  sideMarginPt?: number;
   /** Draws over the whole chart. */
   children: (plot: Plot) => ReactNode;
 }
 
 /** A series over distance. Its labels are React Native text, so they use the app's fonts and number format. */
 export function DistanceChart(props: DistanceChartProps): ReactNode {
-  const { series, color, heightPt = CHART_HEIGHT_PT, rightMarginPt = 16, children } = props;
+  const { series, color, heightPt = CHART_HEIGHT_PT, sideMarginPt, children } = props;
+  const leftPt = sideMarginPt ?? Y_AXIS_WIDTH_PT;
+  const rightPt = sideMarginPt ?? RIGHT_MARGIN_PT;
   return (
     <View style={{ height: heightPt }}>
       <MeasuredView>
         {({ widthPt }) => {
           const plot = {
-            leftPt: Y_AXIS_WIDTH_PT,
+            leftPt,
             topPt: TOP_MARGIN_PT,
-            widthPt: widthPt - Y_AXIS_WIDTH_PT - rightMarginPt,
+            widthPt: widthPt - leftPt - rightPt,
             heightPt: heightPt - TOP_MARGIN_PT - X_AXIS_HEIGHT_PT,
           };
           return (
@@ -51,7 +55,12 @@ export function DistanceChart(props: DistanceChartProps): ReactNode {
                 className="pointer-events-none absolute"
                 style={{ left: plot.leftPt, top: plot.topPt, width: plot.widthPt, height: plot.heightPt }}
               >
-                <Axes series={series} widthPt={plot.widthPt} heightPt={plot.heightPt} />
+                <Axes
+                  hasYLabels={sideMarginPt === undefined}
+                  series={series}
+                  widthPt={plot.widthPt}
+                  heightPt={plot.heightPt}
+                />
                 <SeriesCanvas series={series} color={color} widthPt={plot.widthPt} heightPt={plot.heightPt} />
               </View>
               {children(plot)}
@@ -63,7 +72,8 @@ export function DistanceChart(props: DistanceChartProps): ReactNode {
   );
 }
 
-function Axes({ series, widthPt, heightPt }: { series: ChartSeries } & Size): ReactNode {
+function Axes(props: { series: ChartSeries; hasYLabels: boolean } & Size): ReactNode {
+  const { series, hasYLabels, widthPt, heightPt } = props;
   return (
     <>
       {series.yTicks.map(({ fraction, label }) => (
@@ -72,12 +82,14 @@ function Axes({ series, widthPt, heightPt }: { series: ChartSeries } & Size): Re
           className="absolute inset-x-0 h-px bg-border"
           style={{ top: (1 - fraction) * heightPt }}
         >
-          <Text
-            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-            className={`${LABEL_CLASSES} -left-14 -top-2 h-5 w-[50px] text-right`}
-          >
-            {label}
-          </Text>
+          {hasYLabels && (
+            <Text
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              className={`${LABEL_CLASSES} -left-14 -top-2 h-5 w-[50px] text-right`}
+            >
+              {label}
+            </Text>
+          )}
         </View>
       ))}
       {series.xTicks.map(({ fraction, label }) => (

@@ -99,7 +99,7 @@ test("moves the cursor without a React render", async () => {
       </AppProviders>
     </Profiler>,
   );
-  await screen.findByText("Hill road", {}, { timeout: 30_000 });
+  await screen.findByText("Hill road");
   await layOutRideScreen();
   expect(onRender).toHaveBeenCalled();
   onRender.mockClear();

@@ -2,6 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { startRideAt } from "../../../../dev/drives/replayFixes";
 import { storeHillRide } from "../../../../dev/testing/hillRide";
 import { findInaccessibleControls, launchTestServices, renderApp } from "../../../../dev/testing/renderApp";
+import { layOutRideScreen } from "../../../../dev/testing/rideScreens";
 import { findOpenRide } from "../../../services/repositories/rideRepository";
 
 async function renderWithFault(fault: string) {
@@ -17,8 +18,9 @@ test("shows a skeleton until the ride is read", async () => {
   expect(screen.getByRole("progressbar", { name: "Loading the ride" })).toBeOnTheScreen();
 
   services.sqlFaults.isReadDelayed = false;
+  await layOutRideScreen();
 
-  expect(await screen.findByText("Hill road", {}, { timeout: 30_000 })).toBeOnTheScreen();
+  expect(screen.getByText("Hill road")).toBeOnTheScreen();
 });
 
 test("shows the ride after a failed read is tried again", async () => {

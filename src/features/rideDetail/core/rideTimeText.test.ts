@@ -16,5 +16,5 @@ test("names the date once for a ride within one day", () => {
 test("names the day of an end after midnight", () => {
   const ride = { startedAt: START_T, endedAt: new Date(2026, 5, 22, 1).getTime() };
 
-  expect(formatRidePeriod(ride, FORMATTER)).toBe("date 21 · 8h – day 22, 1h");
+  expect(formatRidePeriod(ride, FORMATTER)).toBe("date 21 · 8h – day 22 1h");
 });

@@ -8,7 +8,7 @@ export function formatTimeInRide(
   formatter: DateFormatter,
 ): string {
   const isStartDay = new Date(t).toDateString() === new Date(startedAt).toDateString();
-  return isStartDay ? formatter.formatTime(t) : `${formatter.formatDay(t)}, ${formatter.formatTime(t)}`;
+  return isStartDay ? formatter.formatTime(t) : `${formatter.formatDay(t)} ${formatter.formatTime(t)}`;
 }
 
 /** "Sun, 21 Jun 2026 · 08:14 – 11:02" */

@@ -26,6 +26,8 @@ import { TrimStepper } from "./TrimStepper";
 const EDGES: TrimEdge[] = ["start", "end"];
 /** The plot is then two grips high. */
 const CHART_HEIGHT_PT = 162;
+/** Leaves room for every control on a phone of ordinary size. */
+const MAP_HEIGHT_FRACTION = 0.25;
 
 export function TrimEditor({ detail: { ride, route } }: { detail: RideDetail }): ReactNode {
   const { profile, isError, retry } = useRideProfile(ride);
@@ -49,6 +51,7 @@ export function TrimEditor({ detail: { ride, route } }: { detail: RideDetail }):
 
   return (
     <MapLayout
+      mapHeightFraction={MAP_HEIGHT_FRACTION}
       map={
         <TrimMap
           route={route}
@@ -71,7 +74,7 @@ export function TrimEditor({ detail: { ride, route } }: { detail: RideDetail }):
               series={profile.speed}
               color="route"
               heightPt={CHART_HEIGHT_PT}
-              rightMarginPt={MIN_TOUCH_TARGET_PT / 2}
+              sideMarginPt={MIN_TOUCH_TARGET_PT / 2}
             >
               {(plot) =>
                 EDGES.map((edge) => (

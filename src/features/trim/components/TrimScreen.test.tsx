@@ -7,8 +7,8 @@ import { findRide } from "../../../services/repositories/rideRepository";
 // expo-router/testing-library installs Reanimated's mock, which neither computes nor updates animated values.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 
-/** The plot is 284 pt wide for the 10 km of the ride. */
-const PT_PER_KM = 28.4;
+/** The plot is 296 pt wide for the 10 km of the ride. */
+const PT_PER_KM = 29.6;
 
 function renderTrimScreen(options = {}) {
   return renderRideScreen({ subpath: "/trim", ...options });
@@ -96,7 +96,7 @@ test("returns to Ride detail with the trimmed figures", async () => {
 
   await userEvent.press(getButton("Trim"));
 
-  expect(await screen.findByLabelText("Stops, 0", {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Stops, 0")).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Distance, (4\.98|5\.00) kilometres$/)).toBeOnTheScreen();
 });
 
