@@ -3,7 +3,8 @@ import type { Clock } from "../../src/ports/Clock";
 export interface FakeClock extends Clock {
   /** Sets the time, also backward, and fires the timers that are due. */
   setTimeMs: (timeMs: number) => void;
-  /** While true no timer fires, as on Android in the background. */
+  fireDueTimers: () => void;
+  /** While true setTimeMs fires no timer, as on Android in the background. */
   areTimersFrozen: boolean;
 }
 
@@ -26,9 +27,11 @@ export function createFakeClock(initialTimeMs: number): FakeClock {
     },
     setTimeMs(timeMs) {
       currentTimeMs = timeMs;
-      if (clock.areTimersFrozen) return;
+      if (!clock.areTimersFrozen) clock.fireDueTimers();
+    },
+    fireDueTimers() {
       for (const timer of [...timers]) {
-        if (timer.dueTimeMs <= timeMs && timers.delete(timer)) timer.callback();
+        if (timer.dueTimeMs <= currentTimeMs && timers.delete(timer)) timer.callback();
       }
     },
   };

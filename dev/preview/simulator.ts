@@ -88,10 +88,9 @@ export function createSimulator(): Simulator {
     sqlDriver: createFaultySqlDriver(createBrowserSqlDriver(), phone.getState),
   });
 
-  phone.subscribe(({ isLocked }) => {
-    clock.areTimersFrozen = isLocked;
-    appLifecycle.setActive(!isLocked);
-  });
+  phone.subscribe(({ isLocked }) => appLifecycle.setActive(!isLocked));
+  // advanceTime fires the timers after each fix. A flush then starts from the fix, and time waits for it.
+  clock.areTimersFrozen = true;
 
   async function advanceTime(durationS: number): Promise<void> {
     await services.tracking.waitUntilIdle();
@@ -101,6 +100,7 @@ export function createSimulator(): Simulator {
       phone.setState({ timeMs });
       const fix = vehicle.advanceOneSecond(timeMs);
       if (fix) await location.emitFixes([fix]);
+      if (!phone.getState().isLocked) clock.fireDueTimers();
     }
   }
 
