@@ -1,5 +1,6 @@
 import type { Ride } from "../../core/ride";
 import type { SqlSession } from "../../ports/SqlDriver";
+import { deleteStops } from "./stopRepository";
 
 /** Every column except id and name. */
 const STATISTIC_COLUMNS = [
@@ -51,7 +52,7 @@ export async function findOpenRide(sql: SqlSession): Promise<Ride | null> {
 /** Deletes the ride with its points, stops and route. Call it in a transaction. */
 export async function deleteRideRecords(sql: SqlSession, rideId: string): Promise<void> {
   await sql.run("DELETE FROM trackPoints WHERE rideId = ?", [rideId]);
-  await sql.run("DELETE FROM stops WHERE rideId = ?", [rideId]);
+  await deleteStops(sql, rideId);
   await sql.run("DELETE FROM routes WHERE rideId = ?", [rideId]);
   await sql.run("DELETE FROM rides WHERE id = ?", [rideId]);
 }

@@ -1,8 +1,7 @@
 import type { TrackPoint } from "../../../core/ride";
 import { derivePointSpeedMps } from "../../../core/track/trackTotals";
+import { MAX_PLAUSIBLE_SPEED_MPS } from "../../recording/core/jumpFilter";
 import { appendSpeedSample, updateMaxSpeedMps, type SpeedWindow } from "../../recording/core/speedWindow";
-
-const MAX_PLAUSIBLE_SPEED_MPS = 120;
 
 export interface TopSpeedTracker {
   /** Takes points whose times increase, at any interval. */

@@ -1,7 +1,7 @@
 import { computeSpeedMps } from "../../../core/track/trackTotals";
 import type { AccurateFix } from "./fixQuality";
 
-const MAX_PLAUSIBLE_SPEED_MPS = 120;
+export const MAX_PLAUSIBLE_SPEED_MPS = 120;
 const RELOCATION_FIX_COUNT = 3;
 
 export interface PlausibleFix extends AccurateFix {
