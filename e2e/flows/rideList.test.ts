@@ -79,6 +79,8 @@ test("Rename is unavailable above 10 km/h, and available again after stopping", 
 });
 
 test("scrolling loads the rides after the first page", async ({ page }) => {
+  // Storing 2,000 rides takes most of the time.
+  test.slow();
   await openScreen(page, "Rides", "library");
   await getRideCard(page, "Ride 2000").hover();
 

@@ -22,7 +22,8 @@ test("reports the rides and settings restored to a new phone", async () => {
 
   await restoreFile(await launchTestServices(), bytes);
 
-  expect(await screen.findByText("1 ride restored")).toBeOnTheScreen();
+  // The restored theme renders the whole screen again, which can exceed the default timeout.
+  expect(await screen.findByText("1 ride restored", {}, { timeout: 30_000 })).toBeOnTheScreen();
   expect(screen.getByText("Your settings were restored.")).toBeOnTheScreen();
 });
 

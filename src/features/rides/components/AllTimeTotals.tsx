@@ -6,15 +6,12 @@ import { describeMeasurement, formatCount } from "../../../core/quantityFormat";
 import { describeDuration } from "../../../core/timeFormat";
 import { useFormatter } from "../../../hooks/useFormatter";
 import type { RideTotals } from "../core/rideList";
-
-const SECONDS_PER_HOUR = 3600;
-/** From this many hours upward a fraction adds nothing. */
-const WHOLE_HOURS_THRESHOLD = 100;
+import { formatTotalTime } from "../core/totalTime";
 
 export function AllTimeTotals({ totals }: { totals: RideTotals }): ReactNode {
   const { formatDistance, formatNumber } = useFormatter();
   const distance = formatDistance(totals.distanceM);
-  const hours = totals.movingTimeS / SECONDS_PER_HOUR;
+  const ridingTime = formatTotalTime(totals.movingTimeS, formatNumber);
   const spokenTotals = [
     formatCount(totals.rideCount, "ride"),
     describeMeasurement(distance),
@@ -37,7 +34,7 @@ export function AllTimeTotals({ totals }: { totals: RideTotals }): ReactNode {
           unit={totals.rideCount === 1 ? "ride" : "rides"}
           fontSizePt={36}
         />
-        <Figure value={formatNumber(hours, hours < WHOLE_HOURS_THRESHOLD ? 1 : 0)} unit="h" fontSizePt={36} />
+        <Figure value={ridingTime.value} unit={ridingTime.unit} fontSizePt={36} />
       </View>
     </View>
   );
