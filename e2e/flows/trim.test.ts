@@ -1,11 +1,11 @@
 import { expect, getButton, queryDatabase, test } from "../support/previewTest";
 import { dragHorizontally, launchWithRides, openRide } from "../support/rideDetail";
 
-const DISTANCE_SQL = "SELECT distanceM FROM rides WHERE name = 'Coast road'";
+const DISTANCE_SQL = "SELECT distanceM FROM rides WHERE name = 'Over the pass'";
 
 test.beforeEach(async ({ page }) => {
   await launchWithRides(page, "typical");
-  await openRide(page, "Coast road");
+  await openRide(page, "Over the pass");
   await getButton(page, "Trim ride").click();
   await expect(page.getByRole("slider", { name: "New end" })).toBeVisible();
 });

@@ -46,6 +46,8 @@ test("trim while a ride is open", async ({ page }) => {
   await startRide(page);
   const [ride] = await queryDatabase(page, "SELECT id FROM rides WHERE name = 'No altitude'");
   await page.goto(`/rides/${ride.id}/trim`);
-  await expect(page.getByText("Finish your current ride first")).toBeVisible({ timeout: 90_000 });
+  await getButton(page, "Resume ride").click({ timeout: 90_000 });
+  await expect(page.getByText("Resume or finish?")).toBeHidden();
+  await expect(page.getByText("Finish your current ride first")).toBeVisible();
   await captureScreen(page, "trim-unavailable");
 });

@@ -6,6 +6,7 @@ import { Pill } from "../../../components/Pill";
 import type { Route } from "../../../core/route";
 import { useRouteMap } from "../../../hooks/useRouteMap";
 import type { MapOverlay } from "../../../ports/RouteMap";
+import { removeCrowdedStops } from "../core/overlay";
 import { fitViewport, type Size } from "../core/viewport";
 import { useMapStatus } from "../hooks/useMapStatus";
 import { MeasuredView } from "./MeasuredView";
@@ -51,7 +52,7 @@ function MeasuredMapPanel(props: MapPanelProps & Size): ReactNode {
     <View className="flex-1 overflow-hidden">
       {status !== "unavailable" && (
         <routeMap.MapView
-          overlay={overlay}
+          overlay={isInteractive ? overlay : removeCrowdedStops(overlay, viewport)}
           viewport={viewport}
           isInteractive={isInteractive}
           bottomInsetPt={bottomInsetPt}
@@ -61,7 +62,7 @@ function MeasuredMapPanel(props: MapPanelProps & Size): ReactNode {
       )}
       {status !== "loaded" && (
         <View accessible role="img" aria-label="Outline of the route" className="absolute inset-0 bg-surface">
-          <OverlayDrawing overlay={plainOverlay} viewport={viewport} />
+          <OverlayDrawing overlay={removeCrowdedStops(plainOverlay, viewport)} viewport={viewport} />
         </View>
       )}
       {cursorDistanceM && hasLine && (

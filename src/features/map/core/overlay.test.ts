@@ -1,4 +1,4 @@
-import { buildMarkers, buildPlainSegments } from "./overlay";
+import { buildMarkers, buildPlainSegments, removeCrowdedStops } from "./overlay";
 
 const FIRST = { lat: 1, lon: 1, speedMps: 0, distanceM: 0 };
 const LAST = { lat: 2, lon: 2, speedMps: 0, distanceM: 100 };
@@ -33,4 +33,14 @@ test("marks only the 30 longest stops", () => {
 
   expect(stopMarkers).toHaveLength(30);
   expect(stopMarkers.at(-1).lat).toBe(10);
+});
+
+test("drops a stop within 32 pt of an earlier stop", () => {
+  // One degree is about 1.4 pt at zoom 0.
+  const viewport = { center: { lat: 0, lon: 0 }, zoom: 0, widthPt: 512, heightPt: 512 };
+  const markers = [0, 20, 30].map((lon) => ({ kind: "stop", lat: 0, lon }));
+
+  expect(removeCrowdedStops({ segments: [], markers }, viewport).markers.map(({ lon }) => lon)).toEqual([
+    0, 30,
+  ]);
 });

@@ -1,9 +1,11 @@
 import type { Stop } from "../../../core/ride";
 import type { Route } from "../../../core/route";
-import type { MapMarker, MapStroke } from "../../../ports/RouteMap";
+import type { MapMarker, MapOverlay, MapStroke, MapViewport } from "../../../ports/RouteMap";
+import { projectPosition } from "./viewport";
 
 /** More would hide the route. */
 const MAX_STOP_MARKER_COUNT = 30;
+const MIN_STOP_SPACING_PT = 32;
 
 /** One stroke per segment. A segment of one point has no line. */
 export function buildPlainSegments(route: Route, color: string): MapStroke[][] {
@@ -31,4 +33,17 @@ export function buildMarkers(route: Route, stops: readonly Stop[] = []): MapMark
     { kind: "end", lat: end.lat, lon: end.lon },
     { kind: "start", lat: start.lat, lon: start.lon },
   ];
+}
+
+/** Drops each stop marker that would crowd an earlier one, for a map that the rider cannot zoom. */
+export function removeCrowdedStops(overlay: MapOverlay, viewport: MapViewport): MapOverlay {
+  const keptPoints: { x: number; y: number }[] = [];
+  const markers = overlay.markers.filter((marker) => {
+    if (marker.kind !== "stop") return true;
+    const { x, y } = projectPosition(marker, viewport);
+    if (keptPoints.some((point) => Math.hypot(point.x - x, point.y - y) < MIN_STOP_SPACING_PT)) return false;
+    keptPoints.push({ x, y });
+    return true;
+  });
+  return { ...overlay, markers };
 }
