@@ -1,4 +1,3 @@
-import type { Position } from "../../src/core/geodesy";
 import type { TrackPoint } from "../../src/core/ride";
 import { MPS_PER_KMH, MS_PER_S } from "../../src/core/units";
 import { INITIAL_TIME_MS, movePosition } from "../drives/buildDrive";
@@ -16,7 +15,7 @@ const MAX_STOP_DURATION_S = 1200;
 const DEFAULT_OPTIONS = {
   seed: 1,
   startT: INITIAL_TIME_MS,
-  origin: { lat: 46.5, lon: 11.5 } as Position,
+  origin: { lat: 46.5, lon: 11.5 },
   /** Null makes a track without altitude. */
   startAltM: 500 as number | null,
   intervalS: 1,
