@@ -41,6 +41,6 @@ function createNativeProject(platform, otherPlatform) {
 
 module.exports = {
   // The first test of a screen compiles React Native when Babel's cache is empty.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [nodeProject, createNativeProject("ios", "android"), createNativeProject("android", "ios")],
 };

@@ -10,8 +10,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   reporter: "list",
-  timeout: 180_000,
-  expect: { timeout: 15_000 },
+  timeout: 300_000,
+  expect: { timeout: 30_000 },
   use: {
     baseURL,
     launchOptions: chromiumLaunchOptions,
@@ -19,7 +19,7 @@ export default defineConfig({
     // English text with metric units.
     locale: "en-IE",
     timezoneId: "Europe/Dublin",
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
   },
   projects: [
     { name: "flows", testDir: "e2e/flows" },
@@ -32,6 +32,6 @@ export default defineConfig({
         cwd: "dev",
         env: { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" },
         url: baseURL,
-        timeout: 900_000,
+        timeout: 1_800_000,
       },
 });

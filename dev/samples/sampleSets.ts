@@ -21,7 +21,7 @@ const TYPICAL_RIDES: SampleRide[] = [
   { name: "Lake loop", daysAgo: 14, startTime: [10, 2], ...LAKE, pointCount: 1900, intervalS: 5, turnDegrees: 350, stopCount: 3 },
   { name: "Back from the garage", daysAgo: 19, startTime: [16, 20], ...TOWN, pointCount: 560, intervalS: 2, headingDegrees: 190 },
   { name: "Forest roads", daysAgo: 28, startTime: [11, 5], ...DOLOMITES, pointCount: 950, intervalS: 5, cruiseSpeedKmh: 55, turnDegrees: 170, climbM: 540, stopCount: 1 },
-  { name: "Coffee with Marta", daysAgo: 35, startTime: [9, 48], ...LAKE, pointCount: 640, intervalS: 5, headingDegrees: 20, turnDegrees: 120, stopCount: 1 },
+  { name: "Coffee run", daysAgo: 35, startTime: [9, 48], ...LAKE, pointCount: 640, intervalS: 5, headingDegrees: 20, turnDegrees: 120, stopCount: 1 },
   { name: null, daysAgo: 44, startTime: [7, 55], ...TOWN, pointCount: 720, intervalS: 2, headingDegrees: 140, stopCount: 1 },
   { name: "Three valleys", daysAgo: 49, startTime: [8, 40], ...DOLOMITES, pointCount: 2100, intervalS: 5, turnDegrees: -300, climbM: 980, stopCount: 4 },
   { name: "Motorway home", daysAgo: 56, startTime: [18, 10], ...COAST, pointCount: 900, intervalS: 5, cruiseSpeedKmh: 110, headingDegrees: 15, stopCount: 1 },
@@ -31,7 +31,7 @@ const TYPICAL_RIDES: SampleRide[] = [
 
 // prettier-ignore
 const EDGE_CASE_RIDES: SampleRide[] = [
-  { name: "Sunday morning over the five passes with Marta, Jonas and Li", daysAgo: 1, startTime: [7, 30], ...DOLOMITES, pointCount: 900, intervalS: 5, climbM: 900, stopCount: 1 },
+  { name: "Sunday morning over five passes, the lake and the valley run", daysAgo: 1, startTime: [7, 30], ...DOLOMITES, pointCount: 900, intervalS: 5, climbM: 900, stopCount: 1 },
   { name: "Iron Butt", daysAgo: 3, startTime: [5, 0], origin: { lat: 39.74, lon: -104.99 }, startAltM: 1600, pointCount: 800, intervalS: 120, cruiseSpeedKmh: 100, climbM: 1400, stopCount: 6 },
   { name: "No points", daysAgo: 4, startTime: [12, 0], pointCount: 0 },
   { name: "One point", daysAgo: 5, startTime: [12, 30], pointCount: 1 },

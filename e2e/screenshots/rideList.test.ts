@@ -20,7 +20,7 @@ import {
   TEXT_FILE,
 } from "../support/rideLibrary";
 
-const LONG_NAME = "Sunday morning over the five passes with Marta, Jonas and Li";
+const LONG_NAME = "Sunday morning over five passes, the lake and the valley run";
 
 test("empty list and import results", async ({ page }) => {
   await openScreen(page, "Rides");

@@ -22,8 +22,7 @@ test("reports the rides and settings restored to a new phone", async () => {
 
   await restoreFile(await launchTestServices(), bytes);
 
-  // The restored theme renders the whole screen again, which can exceed the default timeout.
-  expect(await screen.findByText("1 ride restored", {}, { timeout: 30_000 })).toBeOnTheScreen();
+  expect(await screen.findByText("1 ride restored")).toBeOnTheScreen();
   expect(screen.getByText("Your settings were restored.")).toBeOnTheScreen();
 });
 

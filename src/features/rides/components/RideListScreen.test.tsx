@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { buildDrive } from "../../../../dev/drives/buildDrive";
 import { feedFixes, startRideAt } from "../../../../dev/drives/replayFixes";
 import { storeRide } from "../../../../dev/samples/storeRide";
+import { relaunchServices } from "../../../../dev/testing/recording";
 import { findInaccessibleControls, launchTestServices, renderApp } from "../../../../dev/testing/renderApp";
 
 const EMPTY_TEXT = "No rides yet — press Start on the speedometer.";
@@ -151,4 +152,26 @@ test("loads again after a failed read", async () => {
   await userEvent.press(screen.getByRole("button", { name: "Try again" }));
 
   expect(await screen.findByText(EMPTY_TEXT)).toBeOnTheScreen();
+});
+
+test("marks a ride that a killed process left open", async () => {
+  const killedServices = await launchTestServices();
+  await startRideAt(killedServices);
+  await renderApp(await relaunchServices(killedServices), "/rides");
+
+  expect(
+    await screen.findByLabelText("Ride in progress, Interrupted", { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
+test("offers to try again when a later page fails to load", async () => {
+  const services = await launchTestServices();
+  await Promise.all(Array.from({ length: 20 }, () => storeRide(services, RIDE_FIELDS)));
+  await renderApp(services, "/rides");
+  const totals = await screen.findByLabelText(/^All time/);
+  services.sqlFaults.isReadFailing = true;
+
+  await fireEvent(totals, "endReached");
+
+  expect(await screen.findByText("Older rides couldn’t be loaded.")).toBeOnTheScreen();
 });

@@ -84,7 +84,7 @@ describe("Stop", () => {
 
     await holdButton("Hold to stop");
 
-    expect(await screen.findByRole("button", { name: "Export GPX" }, { timeout: 30_000 })).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: "Export GPX" })).toBeOnTheScreen();
   });
 
   test("has an action for screen readers", async () => {
@@ -104,7 +104,7 @@ describe("Stop", () => {
 
     await pressButton(choice);
 
-    expect(await screen.findByRole("button", { name: nextButton }, { timeout: 30_000 })).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: nextButton })).toBeOnTheScreen();
     expect(await services.database.getAll("SELECT id FROM rides")).toHaveLength(expectedCount);
   });
 
@@ -148,7 +148,7 @@ describe("recovery", () => {
 
     await pressButton("Finish ride");
 
-    expect(await screen.findByRole("button", { name: "Export GPX" }, { timeout: 30_000 })).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: "Export GPX" })).toBeOnTheScreen();
   });
 });
 
