@@ -9,7 +9,7 @@ import {
   startRide,
   test,
 } from "../support/previewTest";
-import { dragHorizontally, launchWithRides, openRide } from "../support/rideDetail";
+import { dragHorizontally, launchWithRides, openLink, openRide } from "../support/rideDetail";
 
 test("trim, from the first view to a failure", async ({ page }) => {
   test.slow();
@@ -45,9 +45,7 @@ test("trim while a ride is open", async ({ page }) => {
   await loadSampleRides(page, "edgeCases");
   await startRide(page);
   const [ride] = await queryDatabase(page, "SELECT id FROM rides WHERE name = 'No altitude'");
-  await page.goto(`/rides/${ride.id}/trim`);
-  await getButton(page, "Resume ride").click({ timeout: 90_000 });
-  await expect(page.getByText("Resume or finish?")).toBeHidden();
+  await openLink(page, `/rides/${ride.id}/trim`);
   await expect(page.getByText("Finish your current ride first")).toBeVisible();
   await captureScreen(page, "trim-unavailable");
 });

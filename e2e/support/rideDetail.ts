@@ -39,3 +39,11 @@ export async function dragHorizontally(page: Page, locator: Locator, distancePx:
   await page.mouse.move(box.x + box.width / 2 + distancePx, box.y + box.height / 2, { steps: 10 });
   await page.mouse.up();
 }
+
+/** Opens path as a link does in the running app. page.goto would restart it and interrupt an open ride. */
+export function openLink(page: Page, path: string) {
+  return page.evaluate((path) => {
+    history.pushState(null, "", path);
+    dispatchEvent(new PopStateEvent("popstate"));
+  }, path);
+}
