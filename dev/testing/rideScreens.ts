@@ -1,12 +1,9 @@
-import { act, configure, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { createFakeRouteMap } from "../fakes/fakeRouteMap";
 import { storeHillRide } from "./hillRide";
 import { launchTestServices, renderApp } from "./renderApp";
-
-// These screens render maps and charts, which can exceed the default of 1 s on a busy machine.
-configure({ asyncUtilTimeout: 30_000 });
 
 export const INCLUDE_HIDDEN = { includeHiddenElements: true };
 

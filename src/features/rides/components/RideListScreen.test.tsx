@@ -159,9 +159,7 @@ test("marks a ride that a killed process left open", async () => {
   await startRideAt(killedServices);
   await renderApp(await relaunchServices(killedServices), "/rides");
 
-  expect(
-    await screen.findByLabelText("Ride in progress, Interrupted", { includeHiddenElements: true }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Ride in progress, Interrupted" })).toBeOnTheScreen();
 });
 
 test("offers to try again when a later page fails to load", async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "../../../components/Button";
 import { Sheet, SheetHeading } from "../../../components/Sheet";
@@ -12,6 +13,8 @@ export function FinishRideSheet({ finishRide }: { finishRide: FinishRideMutation
   const { data: finishedRide, isError, isPending, mutate, reset, variables } = finishRide;
   const interruptedRide = useRecording((state) => state.interruptedRide) ?? (isPending ? variables : null);
 
+  // A link can open another screen over the Speedometer, and a modal would cover that screen too.
+  if (!useIsFocused()) return null;
   if (isError) {
     return (
       <Sheet onDismiss={reset}>

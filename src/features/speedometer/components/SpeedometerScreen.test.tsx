@@ -119,12 +119,12 @@ describe("Stop", () => {
 });
 
 describe("recovery", () => {
-  async function renderAfterKill() {
+  async function renderAfterKill(path = "/") {
     const killedServices = await launchRecording({ safetyAccepted: true });
     await driveLegs(killedServices, CRUISE);
     await killedServices.recorder.flush();
     const services = await relaunchServices(killedServices);
-    await renderApp(services);
+    await renderApp(services, path);
     return services;
   }
 
@@ -133,6 +133,15 @@ describe("recovery", () => {
 
     expect(screen.getByText("Resume or finish?")).toBeOnTheScreen();
     expect(screen.getByLabelText("Distance: 1.00 kilometres")).toBeOnTheScreen();
+  });
+
+  test("waits until the Speedometer is showing", async () => {
+    await renderAfterKill("/safety");
+    expect(screen.queryByText("Resume or finish?", { includeHiddenElements: true })).toBeNull();
+
+    await pressButton("Back");
+
+    expect(await screen.findByText("Resume or finish?")).toBeOnTheScreen();
   });
 
   test("resumes the ride", async () => {
