@@ -25,7 +25,7 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_DIAL_MAX: Record<Units, Settings["dialMax"]> = { metric: 200, imperial: 120 };
+const DEFAULT_DIAL_MAX: Record<Units, Settings["dialMax"]> = { metric: 200, imperial: 120 };
 const DEFAULT_ALERT_SPEED: Record<Units, number> = { metric: 100, imperial: 60 };
 
 /** Regions whose road signs are in miles: the US, the UK, and their territories and dependencies. */

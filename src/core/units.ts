@@ -14,6 +14,7 @@ export interface UnitSystem {
 }
 
 export const MS_PER_S = 1000;
+export const MS_PER_MINUTE = 60_000;
 export const MPS_PER_KMH = 1 / 3.6;
 const METERS_PER_MILE = 1609.344;
 

@@ -101,7 +101,7 @@ test("refuses a library of more than 40 million points", async () => {
   const { context } = await createLibrary();
   await context.database.execute("UPDATE rides SET pointCount = 20000001");
 
-  await expect(createBackup(context)).rejects.toThrow("don't fit in one backup");
+  await expect(createBackup(context)).rejects.toThrow("don’t fit in one backup");
 });
 
 test("refuses while a ride is open", async () => {

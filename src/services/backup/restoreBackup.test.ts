@@ -189,7 +189,7 @@ test.each([
   ["a GPX file", '<?xml version="1.0" encoding="UTF-8"?><gpx/>'],
   ["another zip file", zipSync({ "notes.txt": strToU8("text") })],
 ])("refuses %s", async (_, data) => {
-  await expect(restoreBytes(await createTestContext(), data)).rejects.toThrow("isn't a Tarmark backup");
+  await expect(restoreBytes(await createTestContext(), data)).rejects.toThrow("isn’t a Tarmark backup");
 });
 
 test("refuses a file over 4 GB without reading it", async () => {

@@ -15,7 +15,7 @@ import type { TrackPoint } from "../../core/ride";
 import { exportGpx, writeGpxFile } from "./exportGpx";
 
 /** Five pages of points. */
-const LONG_TRACK = buildTrack([{ durationS: 2499, speedKmh: 72 }]);
+const LONG_TRACK = buildTrack([{ durationS: 9999, speedKmh: 72 }]);
 
 async function exportText(points: TrackPoint[], name?: string, locale = IRISH_LOCALE) {
   const context = await createTestContext({ ...createNodePorts(), locale });
@@ -118,4 +118,11 @@ test("refuses a ride that does not exist", async () => {
   await expect(exportGpx(await createTestContext(), "missing")).rejects.toThrow(
     "This ride has been deleted.",
   );
+});
+
+test("writes times correctly across a minute and back", async () => {
+  const times = ["2026-06-21T08:00:59.999Z", "2026-06-21T08:01:00.000Z", "2026-06-21T08:00:09.050Z"];
+  const points = times.map((time, seq) => createTrackPoint({ seq, t: Date.parse(time) }));
+
+  expect(parseIndependently(await exportText(points)).properties.coordinateProperties.times).toEqual(times);
 });

@@ -5,6 +5,9 @@ import { getRideExportDirectory } from "../cachePaths";
 import type { ServiceContext } from "../serviceContext";
 import { getExistingRide, readPagesWithProgress } from "../track/trackOperation";
 
+/** Formatting a point is cheap, so larger pages than usual save reads and writes without a long task. */
+const PAGE_POINT_COUNT = 2000;
+
 /** Returns the file's FileCache path. A failure or a cancellation leaves no partial file. */
 export async function writeGpxFile(
   { database, fileCache }: ServiceContext,
@@ -16,7 +19,8 @@ export async function writeGpxFile(
   const path = `${directory}/${createGpxFileName(ride.name)}`;
   try {
     await fileCache.write(path, "");
-    for await (const text of generateGpx(ride, readPagesWithProgress(database, ride, options))) {
+    const pages = readPagesWithProgress(database, ride, options, PAGE_POINT_COUNT);
+    for await (const text of generateGpx(ride, pages)) {
       await fileCache.append(path, text);
     }
   } catch (error) {

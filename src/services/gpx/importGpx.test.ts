@@ -179,8 +179,8 @@ test("imports a damaged file whole, or refuses it and stores nothing", async () 
 
 test.each([
   ["is empty", "", "This file is empty"],
-  ["is in Latin-1", Buffer.from(GPX.replace("Coast", "Côte"), "latin1"), "isn't UTF-8"],
-  ["is in UTF-16", Buffer.from(`\uFEFF${GPX}`, "utf16le"), "isn't UTF-8"],
+  ["is in Latin-1", Buffer.from(GPX.replace("Coast", "Côte"), "latin1"), "isn’t UTF-8"],
+  ["is in UTF-16", Buffer.from(`\uFEFF${GPX}`, "utf16le"), "isn’t UTF-8"],
   ["lists its points newest first", createGpx(createTrackXml(TRACK.toReversed())), "run backwards"],
   ["holds the same track twice", createGpx(createTrackXml(TRACK).repeat(2)), "overlap in time"],
 ])("refuses a file that %s", async (_, data, expectedMessage) => {

@@ -37,7 +37,7 @@ function decodeChunk(decoder: TextDecoder, bytes: Uint8Array): string {
     return decoder.decode(bytes, { stream: true });
   } catch {
     throw new UserFacingError(
-      "This isn't a GPX file, or its text encoding isn't UTF-8. Export it again as GPX, or save it as UTF-8.",
+      "This isn’t a GPX file, or its text encoding isn’t UTF-8. Export it again as GPX, or save it as UTF-8.",
     );
   }
 }

@@ -42,12 +42,16 @@ export async function* saveTrackPointPages(
 }
 
 /** Yields the ride's points in seq order, in pages that are never empty. */
-export async function* readTrackPointPages(sql: SqlSession, rideId: string): AsyncGenerator<TrackPoint[]> {
+export async function* readTrackPointPages(
+  sql: SqlSession,
+  rideId: string,
+  pagePointCount = READ_PAGE_POINT_COUNT,
+): AsyncGenerator<TrackPoint[]> {
   let lastSeq = -1;
   while (true) {
     const page = await sql.getAll<TrackPoint>(
-      `SELECT ${COLUMNS} FROM trackPoints WHERE rideId = ? AND seq > ? ORDER BY seq LIMIT ${READ_PAGE_POINT_COUNT}`,
-      [rideId, lastSeq],
+      `SELECT ${COLUMNS} FROM trackPoints WHERE rideId = ? AND seq > ? ORDER BY seq LIMIT ?`,
+      [rideId, lastSeq, pagePointCount],
     );
     const lastPoint = page.at(-1);
     if (!lastPoint) return;

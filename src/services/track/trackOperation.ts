@@ -25,9 +25,10 @@ export async function* readPagesWithProgress(
   sql: SqlSession,
   ride: Pick<Ride, "id" | "pointCount">,
   { signal, onProgress }: OperationOptions,
+  pagePointCount?: number,
 ): AsyncGenerator<TrackPoint[]> {
   let readPointCount = 0;
-  for await (const page of readTrackPointPages(sql, ride.id)) {
+  for await (const page of readTrackPointPages(sql, ride.id, pagePointCount)) {
     throwIfCancelled(signal);
     yield page;
     readPointCount += page.length;

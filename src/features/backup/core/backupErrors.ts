@@ -9,7 +9,7 @@ export function createDamagedBackupError(reason: unknown): UserFacingError {
 }
 
 export function createNotBackupError(): UserFacingError {
-  return new UserFacingError("This isn't a Tarmark backup. Choose the zip file that Tarmark made.");
+  return new UserFacingError("This isn’t a Tarmark backup. Choose the zip file that Tarmark made.");
 }
 
 export function createNewerBackupError(): UserFacingError {
@@ -26,6 +26,6 @@ export function createOversizedBackupError(): UserFacingError {
 
 export function createOversizedLibraryError(): UserFacingError {
   return new UserFacingError(
-    "Your rides don't fit in one backup, which holds 20,000 rides or about 11,000 hours. Export and delete some rides first.",
+    "Your rides don’t fit in one backup, which holds 20,000 rides or about 11,000 hours. Export and delete some rides first.",
   );
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { MAX_RIDE_NAME_LENGTH, type Ride, type Stop } from "../../../core/ride";
 import { settingsSchema } from "../../../core/settings";
+import { MS_PER_MINUTE } from "../../../core/units";
 import { createGpxFileName } from "../../gpx/core/gpxFileName";
 
 export const BACKUP_FORMAT = "tarmark-backup";
@@ -17,7 +18,6 @@ export const MAX_EXPANDED_BACKUP_BYTES = 10_000_000_000;
 
 /** The range of a JavaScript Date. */
 export const MAX_TIME_MS = 8.64e15;
-const MS_PER_MINUTE = 60_000;
 
 /** Named by the date in the device's time zone. */
 export function getBackupFileName(createdAt: number): string {

@@ -11,7 +11,7 @@ const MAX_ALTITUDE_M = 100_000;
 /** Android reports an unknown speed as 0, and loggers write that down. The positions then give the speed. */
 const MIN_SPEED_MPS = Number.MIN_VALUE;
 const MAX_QUOTED_VALUE_LENGTH = 40;
-const NOT_GPX_MESSAGE = "This isn't a GPX file. Choose a file whose name ends in .gpx.";
+const NOT_GPX_MESSAGE = "This isn’t a GPX file. Choose a file whose name ends in .gpx.";
 const REVERSED_TRACK_MESSAGE =
   "The times in this file run backwards, as in a reversed track. Export it again in the direction that you rode.";
 
@@ -54,7 +54,7 @@ export function createGpxParser(): GpxParser {
   function refuseValue(description: string, value: string): never {
     const quotedValue = value.slice(0, MAX_QUOTED_VALUE_LENGTH);
     throw new UserFacingError(
-      `Line ${xmlParser.line} of this file has ${description} that can't be read: "${quotedValue}".`,
+      `Line ${xmlParser.line} of this file has ${description} that can’t be read: "${quotedValue}".`,
     );
   }
 

@@ -11,7 +11,7 @@ export function sortSegmentsByTime(segments: readonly SegmentExtent[]): SegmentE
   for (const segment of sortedSegments) {
     if (segment.startT < endT - MAX_BACKWARD_STEP_MS) {
       throw new UserFacingError(
-        "The tracks in this file overlap in time, or their times jump back, so they aren't one ride. Export each track as its own file.",
+        "The tracks in this file overlap in time, or their times jump back, so they aren’t one ride. Export each track as its own file.",
       );
     }
     endT = Math.max(endT, segment.endT);

@@ -2,7 +2,7 @@ import { computeDistanceM, type Position } from "../../../core/geodesy";
 import { computeSpeedMps } from "../../../core/track/trackTotals";
 import { MPS_PER_KMH } from "../../../core/units";
 
-export const SLOW_SPEED_MPS = 3 * MPS_PER_KMH;
+const SLOW_SPEED_MPS = 3 * MPS_PER_KMH;
 const RESUME_SPEED_MPS = 6 * MPS_PER_KMH;
 const RESUME_SAMPLE_COUNT = 3;
 const MIN_DRIFT_RADIUS_M = 15;
