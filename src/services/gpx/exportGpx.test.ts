@@ -56,7 +56,7 @@ test("writes every point of every segment for an independent parser", async () =
 
   expect(geometry).toMatchObject({
     type: "MultiLineString",
-    coordinates: [{ length: 1000 }, { length: 1500 }],
+    coordinates: [{ length: 1000 }, { length: 9000 }],
   });
 });
 

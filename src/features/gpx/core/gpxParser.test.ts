@@ -92,7 +92,7 @@ test.each([
   ["a missing end", GPX.replace("</gpx>", ""), "damaged or incomplete"],
   ["a latitude out of range", GPX.replace("46.5", "91"), "Line 4 of this file has a position"],
   ["a blank longitude", GPX.replace("11.5", ""), "Line 4 of this file has a position"],
-  ["a decimal comma", GPX.replace("500.5", "500,5"), 'an altitude that can\'t be read: "500,5"'],
+  ["a decimal comma", GPX.replace("500.5", "500,5"), 'an altitude that can’t be read: "500,5"'],
   ["an ambiguous date", GPX.replace("2026-06-21T", "01/02/2026 "), "Line 4 of this file has a time"],
   [
     "an external entity",
