@@ -38,10 +38,12 @@ export async function* generateGpx(
 /** Equals toISOString, which it calls once per minute of the ride, because that call costs as much as the rest of a point. */
 function createTimeFormatter(): (t: number) => string {
   let minuteStartT = Infinity;
+  let minuteEndT = -Infinity;
   let minuteText = "";
   return (t) => {
-    if (t < minuteStartT || t >= minuteStartT + MS_PER_MINUTE) {
+    if (t < minuteStartT || t >= minuteEndT) {
       minuteStartT = Math.floor(t / MS_PER_MINUTE) * MS_PER_MINUTE;
+      minuteEndT = minuteStartT + MS_PER_MINUTE;
       minuteText = new Date(minuteStartT).toISOString().slice(0, -"00.000Z".length);
     }
     const seconds = (t - minuteStartT) / MS_PER_S;
