@@ -42,7 +42,7 @@ export function Sheet({ onDismiss, children }: SheetProps): ReactNode {
               focusable={false}
               onPress={onDismiss}
               className="min-h-2 flex-1"
-              style={{ outlineWidth: 0 }}
+              style={{ outlineStyle: "solid", outlineWidth: 0 }}
             />
             <View
               accessibilityViewIsModal
