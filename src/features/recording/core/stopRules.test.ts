@@ -22,6 +22,18 @@ test("finds no slow period at 3.1 km/h", () => {
   expect(findSlowPeriodStartS({ durationS: 5, speedKmh: 3.1 })).toBeNull();
 });
 
+test.each([
+  [1, 0],
+  [2, 8],
+])(
+  "after %d fixes at 5 km/h in a standstill, the slow period starts at second %d",
+  (durationS, expectedStartS) => {
+    const stop = { durationS: 5, speedKmh: 0 };
+
+    expect(findSlowPeriodStartS(stop, { durationS, speedKmh: 5 }, stop)).toBe(expectedStartS);
+  },
+);
+
 test("counts a gap without displacement as slow", () => {
   const gap = { durationS: 600, speedKmh: 0, hasSignal: false };
 
@@ -50,4 +62,8 @@ test("does not resume when a slow fix interrupts the fast ones", () => {
 
 test("does not resume on derived speed within the drift radius", () => {
   expect(detectResume({ durationS: 5, speedKmh: 8, speedMps: null })).toBeNull();
+});
+
+test("returns every fast fix once derived speed leaves twice the drift radius", () => {
+  expect(detectResume({ durationS: 8, speedKmh: 18, speedMps: null })).toHaveLength(7);
 });

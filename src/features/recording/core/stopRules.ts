@@ -6,6 +6,10 @@ const SLOW_SPEED_MPS = 3 * MPS_PER_KMH;
 const RESUME_SPEED_MPS = 6 * MPS_PER_KMH;
 const RESUME_SAMPLE_COUNT = 3;
 const MIN_DRIFT_RADIUS_M = 15;
+/** A stop's own position has drifted too, so ending the stop takes a wider radius than finding it. */
+const RESUME_RADIUS_FACTOR = 2;
+/** Enough samples to leave that radius at the resume speed. */
+const MAX_FAST_SAMPLE_COUNT = 30;
 /** A longer interval between two samples is a gap in the signal. */
 export const MAX_FIX_INTERVAL_MS = 5000;
 
@@ -26,8 +30,10 @@ export function resolveSpeedMps(previous: MotionSample | null, sample: MotionSam
 }
 
 /** A parked phone's position wanders, so without device speed only leaving this radius counts as movement. */
-function isWithinDriftRadius(center: Position, sample: MotionSample): boolean {
-  return computeDistanceM(center, sample) <= Math.max(MIN_DRIFT_RADIUS_M, 2 * sample.accuracyM);
+function isWithinDriftRadius(center: Position, sample: MotionSample, radiusFactor = 1): boolean {
+  return (
+    computeDistanceM(center, sample) <= radiusFactor * Math.max(MIN_DRIFT_RADIUS_M, 2 * sample.accuracyM)
+  );
 }
 
 /** Takes samples in order. Returns the first sample of the slow period that lasts until this one, or null. */
@@ -44,10 +50,13 @@ export function createSlowPeriodTracker(): SlowPeriodTracker {
       const isGapSlow = (computeSpeedMps(previous, sample) ?? 0) < SLOW_SPEED_MPS;
       periodStart = gapPeriodStart = isGapSlow ? (periodStart ?? previous) : null;
     }
+    // A parked phone reports walking pace now and then. One such reading does not end a slow period.
+    const isAfterSlowSample = periodStart !== null && (previous?.speedMps ?? Infinity) < SLOW_SPEED_MPS;
+    const speedLimitMps = isAfterSlowSample ? RESUME_SPEED_MPS : SLOW_SPEED_MPS;
     previous = sample;
 
     if (sample.speedMps !== null) {
-      periodStart = sample.speedMps < SLOW_SPEED_MPS ? (periodStart ?? sample) : null;
+      periodStart = sample.speedMps < speedLimitMps ? (periodStart ?? sample) : null;
     } else if (!periodStart || !isWithinDriftRadius(periodStart, sample)) {
       periodStart = sample;
     }
@@ -66,9 +75,10 @@ export function createResumeDetector<Sample extends MotionSample>(
 
   return (sample) => {
     const isFast = (resolveSpeedMps(previous, sample) ?? 0) > RESUME_SPEED_MPS;
-    fastSamples = isFast ? [...fastSamples.slice(1 - RESUME_SAMPLE_COUNT), sample] : [];
+    fastSamples = isFast ? [...fastSamples.slice(1 - MAX_FAST_SAMPLE_COUNT), sample] : [];
     previous = sample;
-    const isDrift = sample.speedMps === null && isWithinDriftRadius(stopPosition, sample);
-    return fastSamples.length === RESUME_SAMPLE_COUNT && !isDrift ? fastSamples : null;
+    const isDrift =
+      sample.speedMps === null && isWithinDriftRadius(stopPosition, sample, RESUME_RADIUS_FACTOR);
+    return fastSamples.length >= RESUME_SAMPLE_COUNT && !isDrift ? fastSamples : null;
   };
 }
