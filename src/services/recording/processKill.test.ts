@@ -12,7 +12,9 @@ const KILL_COUNT = 20;
 const MAX_KILL_DELAY_MS = 40;
 
 async function killRecorderAfter(databasePath, delayMs) {
-  const recorder = fork("dev/testing/endlessRecorder.ts", [databasePath], { execArgv: ["--require", "tsx/cjs"] });
+  const recorder = fork("dev/testing/endlessRecorder.ts", [databasePath], {
+    execArgv: ["--require", "tsx/cjs"],
+  });
   await once(recorder, "message");
   await setTimeout(delayMs);
   recorder.kill("SIGKILL");
