@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
-import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
+import { ErrorNote } from "../../../components/Note";
 import { SHEET_ACTION_CLASSES, SheetActions, SheetHeading } from "../../../components/Sheet";
 import type { Ride } from "../../../core/ride";
 import { useServices } from "../../../hooks/useServices";
@@ -26,9 +26,7 @@ export function ShortRidePrompt({ ride, onClose }: { ride: Ride; onClose: () => 
         message="It covered almost no distance, so you may have started it by accident."
       />
       {discard.isError && (
-        <AppText role="alert" color="danger">
-          The ride couldn’t be discarded. Try again, or keep it and delete it later.
-        </AppText>
+        <ErrorNote text="The ride couldn’t be discarded. Try again, or keep it and delete it later." />
       )}
       <SheetActions>
         <Button
