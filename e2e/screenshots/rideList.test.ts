@@ -107,3 +107,25 @@ test("loading and error", async ({ page }) => {
   await expect(getButton(page, "Try again")).toBeVisible();
   await captureScreen(page, "rides-error");
 });
+
+test("interrupted ride", async ({ page }) => {
+  await launchApp(page);
+  await startRide(page);
+  await simulateDrive(page, { durationS: 90, speedKmh: 80 });
+  await page.goto("/rides");
+  await expect(page.getByText("Interrupted")).toBeVisible();
+  await captureScreen(page, "rides-interrupted");
+});
+
+test("later page that fails to load", async ({ page }) => {
+  await openScreen(page, "Rides", "typical", "edgeCases", "edgeCases");
+  await getRideCard(page, "No points").first().hover();
+  await setPhoneState(page, { isReadFailing: true });
+  await captureScreen(page, "rides-page-error", () =>
+    expect(async () => {
+      await page.mouse.move(160, 250);
+      await page.mouse.wheel(0, 5000);
+      await expect(getButton(page, "Try again")).toBeInViewport({ ratio: 1, timeout: 500 });
+    }).toPass({ timeout: 20_000 }),
+  );
+});

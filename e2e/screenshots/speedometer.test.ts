@@ -94,6 +94,10 @@ test("short ride", async ({ page }) => {
   await holdButton(page, "Hold to stop");
   await expect(getButton(page, "Discard")).toBeVisible();
   await captureScreen(page, "sheet-short-ride");
+  await setPhoneState(page, { isWriteFailing: true });
+  await getButton(page, "Discard").click();
+  await expect(page.getByText("The ride couldn’t be discarded")).toBeVisible();
+  await captureScreen(page, "sheet-discard-failed");
 });
 
 test("recovery", async ({ page }) => {
